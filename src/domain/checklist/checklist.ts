@@ -1,0 +1,34 @@
+import * as z from 'zod';
+
+import { allowMissing, idSchema, timestampSchema } from '@/domain/fieldSchemas';
+
+export const CHECKLIST_KINDS = ['winterize', 'dewinterize', 'other'] as const;
+export type ChecklistKind = (typeof CHECKLIST_KINDS)[number];
+
+export const CHECKLIST_KIND_LABELS: Record<ChecklistKind, string> = {
+  winterize: 'Winterize',
+  dewinterize: 'De-winterize',
+  other: 'Other',
+};
+
+export const checklistTemplateSchema = z.object({
+  id: idSchema,
+  rigId: idSchema,
+  kind: z.enum(CHECKLIST_KINDS),
+  name: z.string(),
+  items: z.array(z.object({ id: idSchema, text: z.string(), order: z.int() })),
+});
+export type ChecklistTemplate = z.infer<typeof checklistTemplateSchema>;
+
+/** A run copies `rigId`, `kind` and `name`, so it remains valid after its template is deleted. */
+export const checklistRunSchema = z.object({
+  id: idSchema,
+  templateId: idSchema,
+  rigId: idSchema,
+  kind: z.enum(CHECKLIST_KINDS),
+  name: z.string(),
+  startedAt: timestampSchema,
+  finishedAt: allowMissing(timestampSchema),
+  items: z.array(z.object({ text: z.string(), done: z.boolean(), note: z.string() })),
+});
+export type ChecklistRun = z.infer<typeof checklistRunSchema>;

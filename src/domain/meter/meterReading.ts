@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+import {
+  allowMissing,
+  calendarDateSchema,
+  idSchema,
+  nonNegativeSchema,
+} from '@/domain/fieldSchemas';
+
+export const METER_KINDS = ['odometer', 'genHours'] as const;
+export type MeterKind = (typeof METER_KINDS)[number];
+
+export const MAX_METER_VALUE = 9_999_999;
+
+export const meterReadingSchema = z.object({
+  id: idSchema,
+  rigId: idSchema,
+  date: calendarDateSchema,
+  odometer: allowMissing(nonNegativeSchema),
+  genHours: allowMissing(nonNegativeSchema),
+  /** The service entry that recorded this reading. */
+  serviceId: allowMissing(idSchema),
+  /** On the first reading of a replacement odometer: the final value of the old one. */
+  replacedOdometer: allowMissing(nonNegativeSchema),
+  /** On the first reading of a replacement hour meter: the final value of the old one. */
+  replacedGenHours: allowMissing(nonNegativeSchema),
+});
+export type MeterReading = z.infer<typeof meterReadingSchema>;

@@ -1,0 +1,43 @@
+import { isTrailer, type Rig } from '@/domain/rig/rig';
+import { convertDistance, type DistanceUnit } from '@/domain/units';
+import type { TextContext } from '@/domain/textContext';
+import type { Formatter } from '@/utils/formatter';
+import type { MeterKind } from './meterReading';
+
+export type MeterUnit = DistanceUnit | 'h';
+
+export function getMeterUnit(rig: Pick<Rig, 'odoUnit'>, meterKind: MeterKind): MeterUnit {
+  return meterKind === 'genHours' ? 'h' : rig.odoUnit;
+}
+
+export function getMeterLabel(rig: Pick<Rig, 'type'>, meterKind: MeterKind): string {
+  if (meterKind === 'genHours') return 'Generator';
+  return isTrailer(rig) ? 'Distance towed' : 'Odometer';
+}
+
+/** Returns "5,000 mi". */
+export function formatMeterValue(value: number, unit: MeterUnit, formatter: Formatter): string {
+  return `${formatter.formatNumber(value)} ${unit}`;
+}
+
+/** Returns `value` in the distance unit of Settings, or `null` if `unit` needs no conversion. */
+export function formatConversion(
+  value: number,
+  unit: MeterUnit,
+  { formatter, settings }: TextContext,
+): string | null {
+  if (unit === 'h' || unit === settings.distanceUnit) return null;
+  const convertedValue = Math.round(convertDistance(value, unit, settings.distanceUnit));
+  return formatMeterValue(convertedValue, settings.distanceUnit, formatter);
+}
+
+/** Returns "5,000 mi", or "5,000 mi (8,047 km)" if Settings has the other distance unit. */
+export function formatMeterWithConversion(
+  value: number,
+  unit: MeterUnit,
+  context: TextContext,
+): string {
+  const valueText = formatMeterValue(value, unit, context.formatter);
+  const conversionText = formatConversion(value, unit, context);
+  return conversionText ? `${valueText} (${conversionText})` : valueText;
+}

@@ -1,0 +1,9 @@
+import type { GarageRecords } from '@/domain/garage';
+
+/** Returns the path of every photo file that a record refers to. */
+export function getPhotoPaths(records: Pick<GarageRecords, 'rigs' | 'receiptPhotos'>): Set<string> {
+  return new Set([
+    ...records.rigs.flatMap((rig) => rig.photoUri ?? []),
+    ...records.receiptPhotos.map((photo) => photo.fileUri),
+  ]);
+}

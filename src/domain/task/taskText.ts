@@ -1,0 +1,127 @@
+import {
+  formatMeterValue,
+  formatMeterWithConversion,
+  getMeterUnit,
+} from '@/domain/meter/meterText';
+import type { Rig } from '@/domain/rig/rig';
+import { SEASONS } from '@/domain/season/season';
+import type { TextContext } from '@/domain/textContext';
+import type { Formatter } from '@/utils/formatter';
+import { formatCount, formatList, joinParts } from '@/utils/text';
+import type {
+  CadenceStatus,
+  DateDueStatus,
+  MeterDueStatus,
+  Status,
+  UnknownDueStatus,
+} from './cadenceStatus';
+import { hasDateInterval, hasMeterCadence, hasSeasonCadence, type Task } from './task';
+import { isDue, type TaskStatus } from './taskStatus';
+
+export const STATUS_LABELS: Record<Status, string> = {
+  overdue: 'Overdue',
+  due_soon: 'Due soon',
+  not_started: 'Not started',
+  ok: 'OK',
+};
+
+const MISSING_INPUT_MESSAGES: Record<UnknownDueStatus['missingInput'], string> = {
+  lastDoneDate: 'Add when it was last done',
+  lastDoneMeter: 'Add the reading when it was last done',
+  currentReading: 'Add the generator’s hours',
+  generator: 'Paused while this rig has no generator',
+};
+
+function formatDueReading(cadence: MeterDueStatus, rig: Rig, context: TextContext): string {
+  return `at ${formatMeterWithConversion(cadence.dueReading, getMeterUnit(rig, cadence.meterKind), context)}`;
+}
+
+/** Returns "Due in 400 mi" or "12 days overdue"; `amountText` is the unsigned `remainingAmount`. */
+function describeRemaining(remainingAmount: number, amountText: string, zeroText: string): string {
+  if (remainingAmount === 0) return zeroText;
+  return remainingAmount > 0 ? `Due in ${amountText}` : `${amountText} overdue`;
+}
+
+function describeMeterDue(cadence: MeterDueStatus, rig: Rig, context: TextContext): string {
+  const { remainingValue, meterKind, dueReading } = cadence;
+  const amountText = formatMeterValue(
+    Math.abs(remainingValue),
+    getMeterUnit(rig, meterKind),
+    context.formatter,
+  );
+  return joinParts([
+    describeRemaining(remainingValue, amountText, 'Due now'),
+    // dueReading is negative if the task was already overdue when its meter was replaced.
+    dueReading >= 0 && formatDueReading(cadence, rig, context),
+  ]);
+}
+
+function describeDateDue(
+  { status, dueDate, remainingDays }: DateDueStatus,
+  formatter: Formatter,
+): string {
+  const dateText = formatter.formatDate(dueDate);
+  if (status === 'not_started') return `Not logged yet · due ${dateText}`;
+  if (!isDue(status)) return `Due ${dateText}`;
+  const amountText = formatCount(Math.abs(remainingDays), 'day');
+  return joinParts([describeRemaining(remainingDays, amountText, 'Due today'), dateText]);
+}
+
+/** Returns "Due in 400 mi · at 45,000 mi", "Due Mar 1, 2027", or the input that `cadence` lacks. */
+export function describeCadenceStatus(
+  cadence: CadenceStatus,
+  rig: Rig,
+  context: TextContext,
+): string {
+  switch (cadence.kind) {
+    case 'reading':
+      return describeMeterDue(cadence, rig, context);
+    case 'date':
+      return describeDateDue(cadence, context.formatter);
+    case 'unknown':
+      return MISSING_INPUT_MESSAGES[cadence.missingInput];
+  }
+}
+
+/** Describes the cadence that decides the task's status. */
+export function describeTaskStatus({ cadences, rig }: TaskStatus, context: TextContext): string {
+  const [decidingCadence] = cadences;
+  return decidingCadence
+    ? describeCadenceStatus(decidingCadence, rig, context)
+    : 'Add when it is due';
+}
+
+/** Returns "at 49,600 mi or Jan 7, 2028", or an empty string if no due value is known. */
+export function describeDueValues({ cadences, rig }: TaskStatus, context: TextContext): string {
+  const meterCadence = cadences.find((cadence) => cadence.kind === 'reading');
+  const [firstDueDate] = cadences
+    .filter((cadence) => cadence.kind === 'date')
+    .map((cadence) => cadence.dueDate)
+    .sort();
+  return joinParts(
+    [
+      meterCadence && formatDueReading(meterCadence, rig, context),
+      firstDueDate && context.formatter.formatDate(firstDueDate),
+    ],
+    ' or ',
+  );
+}
+
+/** Returns "Every 5,000 mi or 12 months". */
+export function describeIntervals(task: Task, rig: Rig, formatter: Formatter): string {
+  const intervals: string[] = [];
+  if (hasMeterCadence(task)) {
+    intervals.push(
+      formatMeterValue(task.meterInterval, getMeterUnit(rig, task.meterKind), formatter),
+    );
+  }
+  if (hasDateInterval(task)) {
+    const omitsCount = task.dateInterval === 1 && intervals.length === 0;
+    intervals.push(omitsCount ? task.dateUnit : formatCount(task.dateInterval, task.dateUnit));
+  }
+  if (hasSeasonCadence(task)) {
+    intervals.push(formatList(SEASONS.filter((season) => task.seasons.includes(season))));
+  }
+  if (intervals.length > 0) return `Every ${formatList(intervals, 'or')}`;
+  return task.fixedDueDate === null ? 'Doesn’t repeat' : 'On a set date';
+}

@@ -1,0 +1,44 @@
+import { buildRig } from '@test/builders';
+import { createFakeDevice } from '@test/fakes/fakeDevice';
+import { createGarageStore } from './garageStore';
+
+async function createLoadedStore(device = createFakeDevice()) {
+  const store = createGarageStore(device);
+  await store.loadGarage();
+  return { device, store };
+}
+
+const addRig = (rig) => (garage) => ({ ...garage, rigs: [...garage.rigs, rig] });
+
+it('applies concurrent commits in order', async () => {
+  const { store } = await createLoadedStore();
+
+  await Promise.all(['a', 'b'].map((id) => store.commitChange(addRig(buildRig({ id })))));
+
+  expect(store.getGarage().rigs.map((rig) => rig.id)).toEqual(['a', 'b']);
+});
+
+it('keeps the previous state when the write fails', async () => {
+  const { store, device } = await createLoadedStore();
+  device.faults.failWhen((method) => method === 'setItem');
+
+  await expect(store.commitChange(addRig(buildRig()))).rejects.toThrow();
+
+  expect(store.getGarage().rigs).toEqual([]);
+});
+
+it('refuses a record that the next load would reject', async () => {
+  const { store, device } = await createLoadedStore();
+
+  await expect(store.commitChange(addRig({ ...buildRig(), odometer: NaN }))).rejects.toThrow();
+
+  expect(device.storage.values.size).toBe(0);
+});
+
+it('refuses a commit after a failed load', async () => {
+  const device = createFakeDevice();
+  device.storage.values.set('manifest', '{');
+  const { store } = await createLoadedStore(device);
+
+  await expect(store.commitChange(addRig(buildRig()))).rejects.toThrow('received "failed"');
+});

@@ -1,0 +1,30 @@
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countDaysBetween,
+  toCalendarDate,
+  toLocalDate,
+} from './calendarDate';
+
+it('takes the local date of an instant that is already the next day in UTC', () => {
+  expect(toCalendarDate('2026-06-16T03:00:00.000Z')).toBe('2026-06-15');
+});
+
+it('builds a local instant at the given hour', () => {
+  expect(toLocalDate('2026-07-18', 9).toISOString()).toBe('2026-07-18T15:00:00.000Z');
+});
+
+it.each([
+  ['2026-08-31', 6, '2027-02-28'],
+  ['2028-02-29', 12, '2029-02-28'],
+])('clamps %s plus %i months to %s', (date, monthCount, expected) => {
+  expect(addCalendarMonths(date, monthCount)).toBe(expected);
+});
+
+it('adds whole days across a daylight saving transition', () => {
+  expect(addCalendarDays('2026-10-31', 2)).toBe('2026-11-02');
+});
+
+it('counts whole days across a daylight saving transition', () => {
+  expect(countDaysBetween('2026-03-07', '2026-03-09')).toBe(2);
+});

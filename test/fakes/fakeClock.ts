@@ -1,0 +1,9 @@
+import type { Clock } from '@/device/deviceAdapters';
+
+export class FakeClock implements Clock {
+  constructor(public now: Date) {}
+
+  getNow(): Date {
+    return this.now;
+  }
+}
