@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string | undefined {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+    .find((executablePath) => existsSync(executablePath));
+}
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.ts',
+  // The first page load waits for Metro to bundle the app.
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Denver',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+  },
+  webServer: {
+    command: `npx expo start dev --port ${PREVIEW_PORT}`,
+    url: `http://localhost:${PREVIEW_PORT}`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+  },
+});
