@@ -110,6 +110,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...restrictedSyntax],
     },
   },
+  { files: ['src/constants/theme.ts'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['src/{lib,domain,utils}/**/*.ts'],
     ignores: TEST_FILES,

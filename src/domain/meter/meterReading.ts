@@ -6,11 +6,12 @@ import {
   idSchema,
   nonNegativeSchema,
 } from '@/domain/fieldSchemas';
+import type { NumberRules } from '@/domain/inputSchemas';
 
 export const METER_KINDS = ['odometer', 'genHours'] as const;
 export type MeterKind = (typeof METER_KINDS)[number];
 
-export const MAX_METER_VALUE = 9_999_999;
+export const METER_VALUE_RULES: NumberRules = { maxFractionDigits: 1, maxValue: 9_999_999 };
 
 export const meterReadingSchema = z.object({
   id: idSchema,

@@ -2,7 +2,9 @@ import { isTrailer, type Rig } from '@/domain/rig/rig';
 import { convertDistance, type DistanceUnit } from '@/domain/units';
 import type { TextContext } from '@/domain/textContext';
 import type { Formatter } from '@/utils/formatter';
+import { joinParts } from '@/utils/text';
 import type { MeterKind } from './meterReading';
+import { getMeterKinds } from './rigMeters';
 
 export type MeterUnit = DistanceUnit | 'h';
 
@@ -40,4 +42,20 @@ export function formatMeterWithConversion(
   const valueText = formatMeterValue(value, unit, context.formatter);
   const conversionText = formatConversion(value, unit, context);
   return conversionText ? `${valueText} (${conversionText})` : valueText;
+}
+
+/** Returns "44,600 mi · 312 h" for a rig's meters, a reading or a service entry. */
+export function describeRigMeters(
+  rig: Rig,
+  values: Record<MeterKind, number | null>,
+  context: TextContext,
+): string {
+  return joinParts(
+    getMeterKinds(rig).map((meterKind) => {
+      const value = values[meterKind];
+      return (
+        value !== null && formatMeterWithConversion(value, getMeterUnit(rig, meterKind), context)
+      );
+    }),
+  );
 }

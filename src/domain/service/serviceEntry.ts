@@ -8,6 +8,9 @@ import {
   nonNegativeSchema,
 } from '@/domain/fieldSchemas';
 import { RIG_SYSTEMS } from '@/domain/rig/rigSystem';
+import type { NumberRules } from '@/domain/inputSchemas';
+
+export const COST_RULES: NumberRules = { maxFractionDigits: 2, maxValue: 999_999_999 };
 
 export const serviceEntrySchema = z.object({
   id: idSchema,

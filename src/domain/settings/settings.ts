@@ -8,6 +8,11 @@ import type { Locale } from '@/utils/formatter';
 const HEMISPHERES = ['north', 'south'] as const;
 export type Hemisphere = (typeof HEMISPHERES)[number];
 
+export const HEMISPHERE_LABELS: Record<Hemisphere, string> = {
+  north: 'Northern',
+  south: 'Southern',
+};
+
 export const DEFAULT_START_MONTHS: Record<Hemisphere, SeasonStartMonths> = {
   north: { spring: 3, summer: 6, fall: 9, winter: 12 },
   south: { spring: 9, summer: 12, fall: 3, winter: 6 },
@@ -21,7 +26,7 @@ export const settingsSchema = z.object({
   hemisphere: z.enum(HEMISPHERES),
   seasonStartMonths: z
     .record(z.enum(SEASONS), z.int().min(1).max(12))
-    .refine(areStartMonthsInOrder),
+    .refine(areStartMonthsInOrder, 'Give each season a different month, in order around the year'),
   reminderHour: z.int().min(0).max(23),
   currency: currencySchema,
   distanceUnit: z.enum(DISTANCE_UNITS),

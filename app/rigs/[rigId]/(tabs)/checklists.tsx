@@ -1,0 +1,1 @@
+export { ChecklistsTab as default } from '@/components/checklist/ChecklistsTab';

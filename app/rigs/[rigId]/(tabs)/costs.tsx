@@ -1,0 +1,1 @@
+export { CostsTab as default } from '@/components/cost/CostsTab';

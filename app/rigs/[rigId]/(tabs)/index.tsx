@@ -1,0 +1,1 @@
+export { TasksTab as default } from '@/components/task/TasksTab';

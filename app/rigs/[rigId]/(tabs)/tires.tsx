@@ -1,0 +1,1 @@
+export { TiresTab as default } from '@/components/tire/TiresTab';

@@ -1,0 +1,3 @@
+export function ChecklistsTab(): null {
+  return null;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { closeScreen } from '@/hooks/navigation';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const EXIT_BUTTONS = {
+  back: { icon: 'chevron-left', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+interface ScreenHeaderProps {
+  title: string;
+  exitButton?: keyof typeof EXIT_BUTTONS;
+  /** Icon buttons at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  exitButton = 'back',
+  children,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <IconButton {...EXIT_BUTTONS[exitButton]} onPress={closeScreen} />
+      <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: theme.spacing.sm,
+    paddingTop: theme.spacing.sm,
+  },
+  title: { flex: 1, paddingHorizontal: theme.spacing.xs },
+}));

@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+
+import { CheckboxChips, type CheckboxChipsProps, RadioChips } from '@/components/input/ChipGroup';
+import { DateBox, type DateBoxProps } from '@/components/input/DateBox';
+import type { OptionValue } from '@/components/input/options';
+import { SelectBox, type SelectBoxProps } from '@/components/input/Select';
+import { SwitchRow, type SwitchRowProps } from '@/components/input/SwitchRow';
+import { TextBox, type TextBoxProps } from '@/components/input/TextBox';
+
+/** The props of an input whose value and error come from the form field `name`. */
+type FieldProps<Values extends FieldValues, InputProps> = Omit<
+  InputProps,
+  'value' | 'onChange' | 'error'
+> & {
+  control: Control<Values, unknown, unknown>;
+  name: FieldPath<Values>;
+};
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  onChangeText,
+  ...inputProps
+}: FieldProps<Values, TextBoxProps>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  function handleChangeText(text: string): void {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
+  return (
+    <TextBox
+      {...inputProps}
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={handleChangeText}
+      onBlur={onBlur}
+    />
+  );
+}
+
+/** Holds text; the form's schema parses it. `returnKeyType` gives the iOS number pad a Done bar. */
+export function NumberField<Values extends FieldValues>({
+  isInteger,
+  ...fieldProps
+}: FieldProps<Values, TextBoxProps> & { isInteger?: boolean }): ReactNode {
+  return (
+    <TextField
+      inputMode={isInteger ? 'numeric' : 'decimal'}
+      returnKeyType="done"
+      selectTextOnFocus
+      {...fieldProps}
+    />
+  );
+}
+
+export function SelectField<Values extends FieldValues>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, SelectBoxProps<OptionValue>>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <SelectBox
+      {...inputProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function RadioChipsField<Values extends FieldValues>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, SelectBoxProps<OptionValue>>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <RadioChips
+      {...inputProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function CheckboxChipsField<Values extends FieldValues>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, CheckboxChipsProps<OptionValue>>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <CheckboxChips
+      {...inputProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  isOptional,
+  ...inputProps
+}: FieldProps<Values, DateBoxProps> & { isOptional?: boolean }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const clearDate = isOptional ? () => field.onChange(null) : undefined;
+  return (
+    <DateBox
+      {...inputProps}
+      value={field.value}
+      onChange={field.onChange}
+      onClear={clearDate}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function SwitchField<Values extends FieldValues>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, SwitchRowProps>): ReactNode {
+  const { field } = useController({ control, name });
+  return <SwitchRow {...inputProps} value={field.value} onChange={field.onChange} />;
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Hint } from '@/components/common/Hint';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { Pill, type PillProps } from '@/components/common/Pill';
+import { Touchable } from '@/components/common/Touchable';
+import { WrapRow } from '@/components/common/WrapRow';
+import { RIG_TYPE_ICONS, STATUS_APPEARANCES } from '@/constants/icons';
+import { describeRigMeters } from '@/domain/meter/meterText';
+import { getRigMeters } from '@/domain/meter/rigMeters';
+import { type Rig, RIG_TYPE_LABELS } from '@/domain/rig/rig';
+import { summarizeStatuses } from '@/domain/task/statusSummary';
+import type { TaskStatus } from '@/domain/task/taskStatus';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useGarage, useTextContext } from '@/hooks/useGarage';
+import { joinParts } from '@/utils/text';
+
+const THUMBNAIL_SIZE = 72;
+
+interface RigCardProps {
+  rig: Rig;
+  taskStatuses: TaskStatus[];
+}
+
+export function RigCard({ rig, taskStatuses }: RigCardProps): ReactNode {
+  const { meterReadings } = useGarage('meterReadings');
+  const textContext = useTextContext();
+  const isCompact = useCompactLayout();
+
+  const meters = getRigMeters(meterReadings, rig);
+  const subtitle = joinParts([
+    RIG_TYPE_LABELS[rig.type],
+    describeRigMeters(rig, meters, textContext),
+  ]);
+  const pills: PillProps[] = summarizeStatuses(taskStatuses).map(({ status, label }) => ({
+    label,
+    ...STATUS_APPEARANCES[status],
+  }));
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={[rig.name, subtitle, ...pills.map((pill) => pill.label)].join(', ')}
+          onPress={() => router.navigate(`/rigs/${rig.id}`)}
+          style={styles.summary}
+        >
+          {!isCompact && <IconTile icon={RIG_TYPE_ICONS[rig.type]} size={THUMBNAIL_SIZE} />}
+          <View style={styles.details}>
+            <View>
+              <AppText variant="title" numberOfLines={3}>
+                {rig.name}
+              </AppText>
+              <Hint>{subtitle}</Hint>
+            </View>
+            <WrapRow>
+              {pills.map((pill) => (
+                <Pill key={pill.label} {...pill} />
+              ))}
+            </WrapRow>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="speedometer"
+          label={`Update meters for ${rig.name}`}
+          hasBorder
+          onPress={() => router.navigate(`/meters/${rig.id}`)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    padding: theme.spacing.md,
+    paddingRight: theme.spacing.xs,
+  },
+  details: { flex: 1, gap: theme.spacing.xs },
+}));

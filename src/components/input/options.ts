@@ -1,0 +1,32 @@
+import { type IconName, RIG_SYSTEM_ICONS } from '@/constants/icons';
+import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
+
+export type OptionValue = string | number | null;
+
+export interface Option<Value extends OptionValue> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+}
+
+/** Returns one option per key of `labels`, in key order. */
+export function createOptions<Value extends string>(
+  labels: Record<Value, string>,
+  icons?: Record<Value, IconName>,
+): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({
+    value,
+    label: labels[value],
+    icon: icons?.[value],
+  }));
+}
+
+export function getOptionLabel<Value extends OptionValue>(
+  options: readonly Option<Value>[],
+  value: Value,
+): string {
+  return options.find((option) => option.value === value)?.label ?? 'Choose';
+}
+
+export const RIG_SYSTEM_OPTIONS = createOptions(RIG_SYSTEM_LABELS, RIG_SYSTEM_ICONS);

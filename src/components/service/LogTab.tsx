@@ -1,0 +1,3 @@
+export function LogTab(): null {
+  return null;
+}

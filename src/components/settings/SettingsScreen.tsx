@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { Screen, ScreenScrollView } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { AboutSection } from './AboutSection';
+import { RecordsSection } from './RecordsSection';
+import { RegionSection } from './RegionSection';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScreenScrollView>
+        <RecordsSection />
+        <RegionSection />
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function TiresTab(): null {
+  return null;
+}
