@@ -1,0 +1,115 @@
+import type { Garage } from '@/domain/garage';
+import { findById, getById, mapRecords, removeRecords, upsertRecord } from '@/utils/records';
+import { METER_KINDS, type MeterKind, type MeterReading } from './meterReading';
+import { getReplacedValue, recordReplacement, reviseReplacement } from './meterReplacement';
+import {
+  findReadingConflicts,
+  mergeReading,
+  type ReadingConflict,
+  type ReadingInput,
+} from './readingConflicts';
+import { findLatestReading } from './rigMeters';
+
+export type DecreaseCause = 'mistake' | 'replacement';
+
+/** The owner's explanation for each meter whose value decreased. */
+export type DecreaseCauses = Partial<Record<MeterKind, DecreaseCause>>;
+
+function isEmptyReading(reading: MeterReading): boolean {
+  return METER_KINDS.every((meterKind) => reading[meterKind] === null);
+}
+
+/** Copies a value of `reading` to its service entry, and to the baselines that the entry set. */
+function syncServiceEntry(garage: Garage, reading: MeterReading, meterKind: MeterKind): Garage {
+  const { serviceId, [meterKind]: value } = reading;
+  if (serviceId === null) return garage;
+  const serviceEntries = mapRecords(garage.serviceEntries, (entry) =>
+    entry.id === serviceId && entry[meterKind] !== value ? { ...entry, [meterKind]: value } : entry,
+  );
+  const tasks = mapRecords(garage.tasks, (task) =>
+    value !== null && task.baselineServiceId === serviceId && task.meterKind === meterKind
+      ? { ...task, lastDoneMeter: value }
+      : task,
+  );
+  return { ...garage, serviceEntries, tasks };
+}
+
+function writeReading(garage: Garage, input: ReadingInput): Garage {
+  const original = findById(garage.meterReadings, input.id);
+  const reading = mergeReading(original, input);
+  if (!original && isEmptyReading(reading)) return garage;
+
+  let result = { ...garage, meterReadings: upsertRecord(garage.meterReadings, reading) };
+  for (const meterKind of METER_KINDS) {
+    if (!original || original[meterKind] === reading[meterKind]) continue;
+    result = reviseReplacement(result, reading, meterKind, original[meterKind]);
+    result = syncServiceEntry(result, reading, meterKind);
+  }
+  if (!isEmptyReading(reading)) return result;
+  return {
+    ...result,
+    meterReadings: removeRecords(result.meterReadings, ({ id }) => id === input.id),
+  };
+}
+
+/**
+ * A rig from a backup can have its meter values only on the rig record, where any reading
+ * overrides them. This stores them as a reading, so that an older `input` does not.
+ */
+function preserveInitialValues(garage: Garage, input: ReadingInput): Garage {
+  const rig = getById(garage.rigs, input.rigId);
+  if (input.date >= rig.createdAt) return garage;
+  const getInitialValue = (meterKind: MeterKind): number | null =>
+    input[meterKind] === null || findLatestReading(garage.meterReadings, rig.id, meterKind)
+      ? null
+      : rig[meterKind];
+
+  const initialReading = mergeReading(undefined, {
+    id: `${input.id}-initial-${garage.meterReadings.length}`,
+    rigId: rig.id,
+    date: rig.createdAt,
+    odometer: getInitialValue('odometer'),
+    genHours: getInitialValue('genHours'),
+    serviceId: null,
+  });
+  return isEmptyReading(initialReading) ? garage : writeReading(garage, initialReading);
+}
+
+function replaceMistakenValue(
+  garage: Garage,
+  { previousReading, meterKind, value }: ReadingConflict,
+): Garage {
+  if (!previousReading) return garage;
+  // Baselines depend on the reading of a service or a replacement, so it is corrected, not removed.
+  const hasDependents =
+    previousReading.serviceId !== null || getReplacedValue(previousReading, meterKind) !== null;
+  return writeReading(garage, { ...previousReading, [meterKind]: hasDependents ? value : null });
+}
+
+/**
+ * Appends `input`, or updates the reading with its ID along with that reading's service entry.
+ * A reading with no values is removed.
+ */
+export function saveReading(
+  garage: Garage,
+  input: ReadingInput,
+  decreaseCauses: DecreaseCauses = {},
+): Garage {
+  let result = writeReading(preserveInitialValues(garage, input), input);
+  for (const conflict of findReadingConflicts(garage, input)) {
+    const { kind, meterKind, previousValue } = conflict;
+    if (kind !== 'decrease') continue;
+    if (decreaseCauses[meterKind] === 'mistake') result = replaceMistakenValue(result, conflict);
+    if (decreaseCauses[meterKind] === 'replacement') {
+      const reading = getById(result.meterReadings, input.id);
+      result = recordReplacement(result, reading, meterKind, previousValue);
+    }
+  }
+  return result;
+}
+
+/** Deletes a reading and clears its values from its service entry, whose baselines remain. */
+export function deleteReading(garage: Garage, readingId: string): Garage {
+  const reading = getById(garage.meterReadings, readingId);
+  return writeReading(garage, { ...reading, odometer: null, genHours: null });
+}
