@@ -1,0 +1,56 @@
+import type { TextContext } from '@/domain/textContext';
+import { PRESSURE_UNIT_LABELS } from '@/domain/units';
+import { joinParts } from '@/utils/text';
+import type { ManufactureWeek } from './dotCode';
+import { convertFromPsi, getDeficitPercent, getPressureLevel } from './pressure';
+import type { TireStatus } from './tireStatus';
+
+/** "80": `psi` in the owner's unit, without the unit's label. */
+export function formatPressureValue(psi: number, { formatter, settings }: TextContext): string {
+  return formatter.formatNumber(convertFromPsi(psi, settings.pressureUnit));
+}
+
+/** "80 psi" or "350 kPa" */
+export function formatPressure(psi: number, context: TextContext): string {
+  return `${formatPressureValue(psi, context)} ${PRESSURE_UNIT_LABELS[context.settings.pressureUnit]}`;
+}
+
+/** "4.4 years" */
+export function formatTireAge(ageYears: number, { formatter }: TextContext): string {
+  return `${formatter.formatNumber(ageYears)} ${ageYears === 1 ? 'year' : 'years'}`;
+}
+
+/** "DOT 0824": the date digits of the sidewall code. */
+export function formatDotDate({ mfgWeek, mfgYear }: ManufactureWeek): string {
+  return `DOT ${String(mfgWeek).padStart(2, '0')}${String(mfgYear).slice(2)}`;
+}
+
+/** "6% below 80 psi", or `null` if `psi` is not low enough for a warning. */
+export function describeDeficit(
+  psi: number,
+  targetPsi: number,
+  context: TextContext,
+): string | null {
+  if (getPressureLevel(psi, targetPsi) === 'normal') return null;
+  return `${Math.round(getDeficitPercent(psi, targetPsi))}% below ${formatPressure(targetPsi, context)}`;
+}
+
+/** "6% below 80 psi", "15% below 80 psi, hot", or `null` if the tire has no pressure warning. */
+export function describePressureWarning(
+  { tire, decidingReading }: TireStatus,
+  context: TextContext,
+): string | null {
+  if (!decidingReading) return null;
+  const deficit = describeDeficit(decidingReading.psi, tire.targetPsi, context);
+  return deficit && joinParts([deficit, !decidingReading.cold && 'hot'], ', ');
+}
+
+/** "Past your 5-year limit", or `null` if the tire has no age warning. */
+export function describeAgeWarning(
+  { tire, ageYears, isPastAgeLimit }: TireStatus,
+  { formatter }: TextContext,
+): string | null {
+  if (!isPastAgeLimit || tire.maxAgeYears === null) return null;
+  const preposition = ageYears === tire.maxAgeYears ? 'At' : 'Past';
+  return `${preposition} your ${formatter.formatNumber(tire.maxAgeYears)}-year limit`;
+}
