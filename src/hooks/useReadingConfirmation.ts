@@ -41,7 +41,7 @@ export function useReadingConfirmation(): (
     const rig = getById(garage.rigs, reading.rigId);
     const decreaseCauses: DecreaseCauses = {};
     for (const conflict of findReadingConflicts(garage, reading)) {
-      const message = describeConflict(conflict, rig, formatter);
+      const message = describeConflict(conflict, rig, garage.rigs, formatter);
       if (conflict.kind === 'jump') {
         if (!(await confirmJump(message))) return null;
       } else {

@@ -1,6 +1,8 @@
 import type { Garage } from '@/domain/garage';
+import type { Rig } from '@/domain/rig/rig';
+import type { CalendarDate } from '@/utils/calendarDate';
 import { findById, getById, mapRecords, removeRecords, upsertRecord } from '@/utils/records';
-import { METER_KINDS, type MeterKind, type MeterReading } from './meterReading';
+import { METER_KINDS, type MeterKind, type MeterReading, meterReadingSchema } from './meterReading';
 import { getReplacedValue, recordReplacement, reviseReplacement } from './meterReplacement';
 import {
   findReadingConflicts,
@@ -8,15 +10,33 @@ import {
   type ReadingConflict,
   type ReadingInput,
 } from './readingConflicts';
-import { findLatestReading } from './rigMeters';
+import { findLatestReading, getMeterDate } from './rigMeters';
 
 export type DecreaseCause = 'mistake' | 'replacement';
 
 /** The owner's explanation for each meter whose value decreased. */
 export type DecreaseCauses = Partial<Record<MeterKind, DecreaseCause>>;
 
-function isEmptyReading(reading: MeterReading): boolean {
-  return METER_KINDS.every((meterKind) => reading[meterKind] === null);
+export type MeterValues = Record<MeterKind, number | null>;
+
+export function isEmptyReading(values: MeterValues): boolean {
+  return METER_KINDS.every((meterKind) => values[meterKind] === null);
+}
+
+/**
+ * Returns a reading that becomes the rig's current one. Its date is `today`, unless a change of
+ * time zone or clock has left the rig with a later reading, which would override it.
+ */
+export function createCurrentReading(
+  readings: readonly MeterReading[],
+  rig: Rig,
+  fields: MeterValues & { id: string },
+  today: CalendarDate,
+): ReadingInput {
+  const date = METER_KINDS.filter((meterKind) => fields[meterKind] !== null)
+    .map((meterKind) => getMeterDate(readings, rig, meterKind))
+    .reduce((latestDate, meterDate) => (meterDate > latestDate ? meterDate : latestDate), today);
+  return { ...fields, rigId: rig.id, date, serviceId: null };
 }
 
 /** Copies a value of `reading` to its service entry, and to the baselines that the entry set. */
@@ -53,26 +73,25 @@ function writeReading(garage: Garage, input: ReadingInput): Garage {
 }
 
 /**
- * A rig from a backup can have its meter values only on the rig record, where any reading
- * overrides them. This stores them as a reading, so that an older `input` does not.
+ * A rig from a backup can have a meter value only on the rig record, where any reading overrides
+ * it. This stores that value as a reading, so that an older `input` does not.
  */
 function preserveInitialValues(garage: Garage, input: ReadingInput): Garage {
   const rig = getById(garage.rigs, input.rigId);
   if (input.date >= rig.createdAt) return garage;
-  const getInitialValue = (meterKind: MeterKind): number | null =>
-    input[meterKind] === null || findLatestReading(garage.meterReadings, rig.id, meterKind)
-      ? null
-      : rig[meterKind];
-
-  const initialReading = mergeReading(undefined, {
-    id: `${input.id}-initial-${garage.meterReadings.length}`,
-    rigId: rig.id,
-    date: rig.createdAt,
-    odometer: getInitialValue('odometer'),
-    genHours: getInitialValue('genHours'),
-    serviceId: null,
-  });
-  return isEmptyReading(initialReading) ? garage : writeReading(garage, initialReading);
+  const unrecordedKinds = METER_KINDS.filter(
+    (meterKind) =>
+      input[meterKind] !== null && !findLatestReading(garage.meterReadings, rig.id, meterKind),
+  );
+  const initialReadings = unrecordedKinds.map((meterKind) =>
+    meterReadingSchema.parse({
+      id: `${rig.id}-initial-${meterKind}`,
+      rigId: rig.id,
+      date: rig.createdAt,
+      [meterKind]: rig[meterKind],
+    }),
+  );
+  return initialReadings.reduce(writeReading, garage);
 }
 
 function replaceMistakenValue(

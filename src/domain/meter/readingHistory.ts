@@ -1,5 +1,8 @@
-import { compareDates } from '@/utils/calendarDate';
+import type { Rig } from '@/domain/rig/rig';
+import { compareDates, getYear } from '@/utils/calendarDate';
+import { groupRecords } from '@/utils/records';
 import type { MeterKind, MeterReading } from './meterReading';
+import { getMeterKinds } from './rigMeters';
 
 /** Returns the rig's readings, oldest first: by date, then by index in `readings`. */
 export function listRigReadings(readings: readonly MeterReading[], rigId: string): MeterReading[] {
@@ -24,4 +27,16 @@ export function findAdjacentReadings(
   );
   const targetIndex = history.findIndex((reading) => reading.id === target.id);
   return { previous: history[targetIndex - 1], next: history[targetIndex + 1] };
+}
+
+/** Groups the readings of the meters that `rig` shows by year, newest first. */
+export function groupReadingsByYear(
+  readings: readonly MeterReading[],
+  rig: Rig,
+): Map<number, MeterReading[]> {
+  const meterKinds = getMeterKinds(rig);
+  const visibleReadings = listRigReadings(readings, rig.id).filter((reading) =>
+    meterKinds.some((meterKind) => reading[meterKind] !== null),
+  );
+  return groupRecords(visibleReadings.reverse(), (reading) => getYear(reading.date));
 }

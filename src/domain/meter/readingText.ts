@@ -1,13 +1,20 @@
+import type { Garage } from '@/domain/garage';
 import type { Rig } from '@/domain/rig/rig';
+import { describeUnchangedTrailers } from '@/domain/rig/towingText';
 import type { Formatter } from '@/utils/formatter';
 import { joinParts } from '@/utils/text';
-import { formatMeterValue, getMeterUnit } from './meterText';
+import type { MeterReading } from './meterReading';
+import { getReplacedValue } from './meterReplacement';
+import { describeRigMeters, formatMeterValue, getMeterUnit } from './meterText';
+import { deleteReading } from './readingChanges';
 import type { ReadingConflict } from './readingConflicts';
+import { getMeterKinds, getRigMeters } from './rigMeters';
 
 /** Returns the message of the dialog that asks about `conflict`. */
 export function describeConflict(
   conflict: ReadingConflict,
   rig: Rig,
+  rigs: readonly Rig[],
   formatter: Formatter,
 ): string {
   const { value, previousValue, previousDate, previousReading } = conflict;
@@ -24,6 +31,42 @@ export function describeConflict(
       previousReading?.serviceId &&
         `If that was a mistake, the service logged with it changes to ${formatValue(value)} too.`,
       'If the meter was replaced, each task keeps what it has left to run.',
+      conflict.meterKind === 'odometer' && describeUnchangedTrailers(rigs, rig.id),
+    ],
+    ' ',
+  );
+}
+
+/** Returns "Meter replaced at 88,000 mi", or an empty string if `reading` records no replacement. */
+export function describeReplacements(
+  reading: MeterReading,
+  rig: Rig,
+  formatter: Formatter,
+): string {
+  return joinParts(
+    getMeterKinds(rig).map((meterKind) => {
+      const replacedValue = getReplacedValue(reading, meterKind);
+      if (replacedValue === null) return null;
+      return `Meter replaced at ${formatMeterValue(replacedValue, getMeterUnit(rig, meterKind), formatter)}`;
+    }),
+  );
+}
+
+/** Returns the message of the dialog that asks before deleting `reading`. */
+export function describeReadingDeletion(
+  garage: Garage,
+  reading: MeterReading,
+  rig: Rig,
+  formatter: Formatter,
+): string {
+  const describeMeters = ({ meterReadings, settings }: Garage): string =>
+    describeRigMeters(rig, getRigMeters(meterReadings, rig), { formatter, settings });
+  const metersText = describeMeters(deleteReading(garage, reading.id));
+  return joinParts(
+    [
+      `${rig.name} ${metersText === describeMeters(garage) ? 'stays at' : 'goes back to'} ${metersText}.`,
+      reading.serviceId &&
+        'The service stays in the log without this reading, and its tasks don’t change.',
     ],
     ' ',
   );

@@ -1,0 +1,1 @@
+export { RigFormScreen as default } from '@/components/rig/RigFormScreen';

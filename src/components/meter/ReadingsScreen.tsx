@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { type ReactNode, useCallback, useMemo } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { GroupedList } from '@/components/common/GroupedList';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import type { MeterReading } from '@/domain/meter/meterReading';
+import { groupReadingsByYear } from '@/domain/meter/readingHistory';
+import type { Rig } from '@/domain/rig/rig';
+import { useGarage } from '@/hooks/useGarage';
+import { ReadingRow } from './ReadingRow';
+
+interface ReadingsScreenProps {
+  rig: Rig;
+}
+
+function getReadingId(reading: MeterReading): string {
+  return reading.id;
+}
+
+export function ReadingsScreen({ rig }: ReadingsScreenProps): ReactNode {
+  const { meterReadings } = useGarage('meterReadings');
+  const sections = useMemo(
+    () =>
+      [...groupReadingsByYear(meterReadings, rig)].map(([year, items]) => ({
+        title: String(year),
+        items,
+      })),
+    [meterReadings, rig],
+  );
+  const renderRow = useCallback(
+    (reading: MeterReading) => <ReadingRow reading={reading} rig={rig} />,
+    [rig],
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={`Readings · ${rig.name}`} />
+      {sections.length > 0 ? (
+        <GroupedList sections={sections} getKey={getReadingId} renderRow={renderRow} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon="speedometer"
+            title="No readings yet"
+            message="Update the meters or log a service, and the reading is listed here."
+          />
+        </ScreenScrollView>
+      )}
+      <ScreenFooter>
+        <Button label="Update meters" onPress={() => router.navigate(`/meters/${rig.id}`)} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+import { calendarDateSchema } from '@/domain/fieldSchemas';
+import { createOptionalNumberSchema } from '@/domain/inputSchemas';
+import type { CalendarDate } from '@/utils/calendarDate';
+import type { Formatter } from '@/utils/formatter';
+import type { NumberSeparators } from '@/utils/parseNumber';
+import { METER_VALUE_RULES, type MeterKind } from './meterReading';
+import { isEmptyReading, type MeterValues } from './readingChanges';
+
+export type MeterInputs = Record<MeterKind, string>;
+
+export function formatMeterInputs(values: MeterValues, formatter: Formatter): MeterInputs {
+  const formatInput = (value: number | null): string =>
+    value === null ? '' : formatter.formatNumber(value);
+  return { odometer: formatInput(values.odometer), genHours: formatInput(values.genHours) };
+}
+
+/** Returns a schema for both meter fields, of which at least one needs a value. */
+export function createMeterInputsSchema(
+  separators: NumberSeparators,
+): z.ZodType<MeterValues, MeterInputs> {
+  const valueSchema = createOptionalNumberSchema(separators, METER_VALUE_RULES);
+  return z
+    .object({ odometer: valueSchema, genHours: valueSchema })
+    .refine((values) => !isEmptyReading(values), {
+      path: ['odometer'],
+      message: 'Enter a reading',
+    });
+}
+
+export function createReadingFormSchema(
+  separators: NumberSeparators,
+  today: CalendarDate,
+): z.ZodType<MeterValues & { date: CalendarDate }, MeterInputs & { date: CalendarDate }> {
+  const dateSchema = calendarDateSchema.refine(
+    (date) => date <= today,
+    'The date can’t be in the future',
+  );
+  return createMeterInputsSchema(separators).and(z.object({ date: dateSchema }));
+}
