@@ -1,0 +1,42 @@
+import type { ColumnRole } from '../columnRole';
+import { type LayoutReader, type RowKind, type TableBlock, toTableRow } from '../csvTable';
+import { findHeaderRole } from '../headerRoles';
+import { mergeBlocks } from './mergeBlocks';
+import { createSkippedBlock, filterSections, type Section, splitSections } from './sections';
+
+const SERVICE_SECTION = /^(service|servicio|servico|servizio)s?$/;
+const EXPENSE_SECTION = /^(expense|gasto|despesa|spesa)s?$/;
+const FUEL_SECTION = /^(refuell?ing|(re)?abastecimi?ento|repostaje|rifornimento)s?$/;
+
+/** The headers are translated, so these columns are identified by index. */
+const LEADING_ROLES: readonly ColumnRole[] = ['odometer', 'date', 'cost', 'description', 'shop'];
+
+/** Some exports have more columns, such as the driver, between the shop and the notes. */
+function getTrailingRole(header: string, isLastColumn: boolean): ColumnRole {
+  const role = findHeaderRole(header);
+  if (role === 'notes' || role === 'vehicle') return role;
+  return isLastColumn ? 'notes' : 'labeledNote';
+}
+
+function readSection({ headers, rows }: Section, kind: RowKind): TableBlock {
+  const lastIndex = headers.findLastIndex(Boolean);
+  return {
+    headers,
+    columnRoles: headers.map(
+      (header, index) => LEADING_ROLES[index] ?? getTrailingRole(header, index === lastIndex),
+    ),
+    rows: rows.map((row) => toTableRow(row, kind)),
+  };
+}
+
+export const readDrivvo: LayoutReader = (rows) => {
+  const sections = splitSections(rows, /^##?[^\s\d#][^#!?/]*$/);
+  const blocks = [
+    ...filterSections(sections, SERVICE_SECTION).map((section) => readSection(section, 'service')),
+    ...filterSections(sections, EXPENSE_SECTION).map((section) => readSection(section, 'expense')),
+    ...filterSections(sections, FUEL_SECTION).map((section) =>
+      createSkippedBlock(section.rows, 'fuel'),
+    ),
+  ];
+  return blocks.length > 0 ? { layoutName: 'Drivvo export', ...mergeBlocks(blocks) } : null;
+};
