@@ -1,3 +1,75 @@
-export function CostsTab(): null {
-  return null;
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Card, CardContent } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Hint } from '@/components/common/Hint';
+import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { listSystemBars } from '@/domain/cost/costBreakdown';
+import type { RigSystem } from '@/domain/rig/rigSystem';
+import { openServiceForm } from '@/hooks/navigation';
+import { useGarage } from '@/hooks/useGarage';
+import { useTabRig } from '@/hooks/useTabRig';
+import { CostSummaryCard } from './CostSummaryCard';
+import { SystemCostRow } from './SystemCostRow';
+import { useCostSummary } from './useCostSummary';
+
+function openFilteredLog(rigId: string, system: RigSystem, year: number | null): void {
+  router.navigate({ pathname: `/rigs/${rigId}/log`, params: { system, year: year ?? '' } });
+}
+
+export function CostsTab(): ReactNode {
+  const rigId = useTabRig().id;
+  const { serviceEntries } = useGarage('serviceEntries');
+  const entries = useMemo(
+    () => serviceEntries.filter((entry) => entry.rigId === rigId),
+    [serviceEntries, rigId],
+  );
+  const summary = useCostSummary(entries);
+
+  if (!summary) {
+    return (
+      <>
+        <ScreenScrollView>
+          <EmptyState
+            icon="chart-bar"
+            title="No costs yet"
+            message="Enter a cost when you log a service to see totals by year and by system."
+          />
+        </ScreenScrollView>
+        <ScreenFooter>
+          <Button
+            label="Log service"
+            icon="wrench-outline"
+            onPress={() => openServiceForm(rigId)}
+          />
+        </ScreenFooter>
+      </>
+    );
+  }
+
+  const systemBars = listSystemBars(entries, summary.year, summary.currency);
+  return (
+    <ScreenScrollView>
+      <CostSummaryCard summary={summary} />
+      <Section title={`${summary.year ?? 'All years'} by system`}>
+        <Card>
+          {systemBars.length === 0 && (
+            <CardContent>
+              <Hint>No costs were logged in {summary.year}.</Hint>
+            </CardContent>
+          )}
+          {systemBars.map((bar) => (
+            <SystemCostRow
+              key={bar.key}
+              bar={bar}
+              onPress={() => openFilteredLog(rigId, bar.key, summary.year)}
+            />
+          ))}
+        </Card>
+      </Section>
+    </ScreenScrollView>
+  );
 }

@@ -30,7 +30,7 @@ export function parseDotCode(text: string, today: CalendarDate): ParsedDotCode |
 }
 
 /** Returns `text` in upper case, single-spaced and without the "DOT" prefix. */
-export function normalizeDotCode(text: string): string {
+function normalizeDotCode(text: string): string {
   return text
     .toUpperCase()
     .replace(/^\s*DOT/, '')

@@ -3,6 +3,7 @@ import { PRESSURE_UNIT_LABELS } from '@/domain/units';
 import { joinParts } from '@/utils/text';
 import type { ManufactureWeek } from './dotCode';
 import { convertFromPsi, getDeficitPercent, getPressureLevel } from './pressure';
+import type { PressureReading, Tire } from './tire';
 import type { TireStatus } from './tireStatus';
 
 /** "80": `psi` in the owner's unit, without the unit's label. */
@@ -15,9 +16,13 @@ export function formatPressure(psi: number, context: TextContext): string {
   return `${formatPressureValue(psi, context)} ${PRESSURE_UNIT_LABELS[context.settings.pressureUnit]}`;
 }
 
+export function getAgeUnit(ageYears: number): string {
+  return ageYears === 1 ? 'year' : 'years';
+}
+
 /** "4.4 years" */
 export function formatTireAge(ageYears: number, { formatter }: TextContext): string {
-  return `${formatter.formatNumber(ageYears)} ${ageYears === 1 ? 'year' : 'years'}`;
+  return `${formatter.formatNumber(ageYears)} ${getAgeUnit(ageYears)}`;
 }
 
 /** "DOT 0824": the date digits of the sidewall code. */
@@ -53,4 +58,18 @@ export function describeAgeWarning(
   if (!isPastAgeLimit || tire.maxAgeYears === null) return null;
   const preposition = ageYears === tire.maxAgeYears ? 'At' : 'Past';
   return `${preposition} your ${formatter.formatNumber(tire.maxAgeYears)}-year limit`;
+}
+
+/** "Made in week 12 of 2021" */
+export function describeManufactureWeek({ mfgWeek, mfgYear }: ManufactureWeek): string {
+  return `Made in week ${mfgWeek} of ${mfgYear}`;
+}
+
+export function formatTemperature({ cold }: PressureReading): string {
+  return cold ? 'cold' : 'hot';
+}
+
+/** "Removed Jan 5, 2027" */
+export function describeRemoval({ removedDate }: Tire, { formatter }: TextContext): string {
+  return joinParts(['Removed', removedDate && formatter.formatDate(removedDate)], ' ');
 }

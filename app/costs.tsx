@@ -1,0 +1,1 @@
+export { GarageCostsScreen as default } from '@/components/cost/GarageCostsScreen';

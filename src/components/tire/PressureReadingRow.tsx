@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { getPressureLevel } from '@/domain/tire/pressure';
+import { deletePressureReading } from '@/domain/tire/pressureChanges';
+import type { PressureReading } from '@/domain/tire/tire';
+import { describeDeficit, formatPressure, formatTemperature } from '@/domain/tire/tireText';
+import { useCommitWithToast } from '@/hooks/useCommitWithToast';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useTextContext } from '@/hooks/useGarage';
+import { toCalendarDate } from '@/utils/calendarDate';
+import { PRESSURE_COLORS } from './pressureColors';
+
+interface PressureReadingRowProps {
+  reading: PressureReading;
+  targetPsi: number;
+}
+
+export function PressureReadingRow({ reading, targetPsi }: PressureReadingRowProps): ReactNode {
+  const textContext = useTextContext();
+  const requestConfirmation = useConfirmation();
+  const commitWithToast = useCommitWithToast();
+  const title = `${formatPressure(reading.psi, textContext)} ${formatTemperature(reading)}`;
+  const date = textContext.formatter.formatDate(toCalendarDate(reading.date));
+  const deficit = describeDeficit(reading.psi, targetPsi, textContext);
+  const color = PRESSURE_COLORS[getPressureLevel(reading.psi, targetPsi)];
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this reading?',
+      message: `${title} on ${date} will be deleted.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await commitWithToast((garage) => deletePressureReading(garage, reading.id), 'Reading deleted');
+  }
+
+  return (
+    <ListRow
+      title={title}
+      status={deficit && color ? { text: deficit, color } : undefined}
+      subtitle={date}
+      onPress={() => router.navigate(`/pressure-readings/${reading.id}`)}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          color="secondaryText"
+          label={`Delete ${title}, ${date}`}
+          onPress={() => void confirmDeletion()}
+        />
+      }
+    />
+  );
+}
