@@ -1,6 +1,6 @@
 import { type FileStore, toDocumentLocation } from '@/device/fileStore';
 import { getPhotoPaths } from '@/domain/photo/photoPaths';
-import type { Commit } from '@/lib/garageStore';
+import type { Commit, GarageStore } from '@/lib/garageStore';
 import { logError } from '@/utils/errors';
 
 /** Deletes each file in `paths`. A failure is logged and does not stop the other deletions. */
@@ -18,5 +18,20 @@ export async function deleteRemovedPhotos(
   await deletePhotoFiles(
     files,
     [...getPhotoPaths(previous)].filter((path) => !nextPaths.has(path)),
+  );
+}
+
+/** Deletes the files in `paths` that no record refers to once any save in progress has ended. */
+export async function deleteUnsavedPhotos(
+  files: FileStore,
+  garageStore: GarageStore,
+  paths: readonly string[],
+): Promise<void> {
+  if (paths.length === 0) return;
+  await garageStore.waitForCommits();
+  const savedPaths = getPhotoPaths(garageStore.getGarage());
+  await deletePhotoFiles(
+    files,
+    paths.filter((path) => !savedPaths.has(path)),
   );
 }
