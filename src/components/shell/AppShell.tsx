@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
+import { AppEffects } from './AppEffects';
 import { AppNavigator } from './AppNavigator';
 import { AppToaster } from './AppToaster';
 import { LoadFailedScreen } from './LoadFailedScreen';
@@ -39,6 +40,7 @@ export function AppShell(): ReactNode {
       <KeyboardProvider>
         <StatusBar style="auto" />
         {status === 'loaded' ? <AppNavigator /> : <LoadFailedScreen />}
+        {status === 'loaded' && <AppEffects />}
         <AppToaster />
       </KeyboardProvider>
     </GestureHandlerRootView>

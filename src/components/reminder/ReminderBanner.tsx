@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+
+/** Says so when reminders cannot be delivered. */
+export function ReminderBanner(): ReactNode {
+  const { permission, hasRefusal, action } = useNotificationPermission();
+  if (permission === null || (permission === 'granted' && !hasRefusal)) return null;
+
+  const message =
+    permission === 'granted'
+      ? 'Your phone didn’t accept some reminders. Chockbook will try again when you next open it.'
+      : 'Notifications are off, so you won’t get reminders. What’s due still shows here.';
+  return (
+    <Banner icon="bell-off-outline" color="statusDueSoon" message={message}>
+      <Button {...action} variant="outline" isSmall />
+    </Banner>
+  );
+}
