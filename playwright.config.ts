@@ -1,17 +1,8 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+import { findChromium } from './dev/findChromium';
 
-function findChromium(): string | undefined {
-  return (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-    .find((executablePath) => existsSync(executablePath));
-}
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -27,7 +18,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Denver',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: {
     command: `npx expo start dev --port ${PREVIEW_PORT}`,
