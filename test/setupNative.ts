@@ -8,10 +8,12 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
-// expo-router/testing-library installs this mock, which lacks a hook that the toasts call.
+// expo-router/testing-library installs this mock, which lacks hooks that libraries call.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
+  useComposedEventHandler: () => undefined,
+  useAnimatedRef: () => Object.assign(() => {}, { current: null }),
 }));
 
 // The preset's default is a font scale of 2, which would select the large-text layouts.

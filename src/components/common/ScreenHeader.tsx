@@ -14,6 +14,8 @@ const EXIT_BUTTONS = {
 interface ScreenHeaderProps {
   title: string;
   exitButton?: keyof typeof EXIT_BUTTONS;
+  /** Content before the title, such as a photo. */
+  leading?: ReactNode;
   /** Icon buttons at the trailing edge. */
   children?: ReactNode;
 }
@@ -21,11 +23,13 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   exitButton = 'back',
+  leading,
   children,
 }: ScreenHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <IconButton {...EXIT_BUTTONS[exitButton]} onPress={closeScreen} />
+      {leading}
       <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>

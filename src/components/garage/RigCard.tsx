@@ -11,24 +11,21 @@ import { IconTile } from '@/components/common/IconTile';
 import { Pill, type PillProps } from '@/components/common/Pill';
 import { Touchable } from '@/components/common/Touchable';
 import { WrapRow } from '@/components/common/WrapRow';
-import { RIG_TYPE_ICONS, STATUS_APPEARANCES } from '@/constants/icons';
+import { PhotoThumbnail, THUMBNAIL_SIZE } from '@/components/photo/PhotoImage';
+import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { describeRigMeters } from '@/domain/meter/meterText';
 import { getRigMeters } from '@/domain/meter/rigMeters';
 import { type Rig, RIG_TYPE_LABELS } from '@/domain/rig/rig';
-import { summarizeStatuses } from '@/domain/task/statusSummary';
-import type { TaskStatus } from '@/domain/task/taskStatus';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useGarage, useTextContext } from '@/hooks/useGarage';
 import { joinParts } from '@/utils/text';
 
-const THUMBNAIL_SIZE = 72;
-
 interface RigCardProps {
   rig: Rig;
-  taskStatuses: TaskStatus[];
+  pills: PillProps[];
 }
 
-export function RigCard({ rig, taskStatuses }: RigCardProps): ReactNode {
+export function RigCard({ rig, pills }: RigCardProps): ReactNode {
   const { meterReadings } = useGarage('meterReadings');
   const textContext = useTextContext();
   const isCompact = useCompactLayout();
@@ -38,10 +35,11 @@ export function RigCard({ rig, taskStatuses }: RigCardProps): ReactNode {
     RIG_TYPE_LABELS[rig.type],
     describeRigMeters(rig, meters, textContext),
   ]);
-  const pills: PillProps[] = summarizeStatuses(taskStatuses).map(({ status, label }) => ({
-    label,
-    ...STATUS_APPEARANCES[status],
-  }));
+  const thumbnail = rig.photoUri ? (
+    <PhotoThumbnail path={rig.photoUri} label="Rig photo" />
+  ) : (
+    <IconTile icon={RIG_TYPE_ICONS[rig.type]} size={THUMBNAIL_SIZE} />
+  );
 
   return (
     <Card>
@@ -51,7 +49,7 @@ export function RigCard({ rig, taskStatuses }: RigCardProps): ReactNode {
           onPress={() => router.navigate(`/rigs/${rig.id}`)}
           style={styles.summary}
         >
-          {!isCompact && <IconTile icon={RIG_TYPE_ICONS[rig.type]} size={THUMBNAIL_SIZE} />}
+          {!isCompact && thumbnail}
           <View style={styles.details}>
             <View>
               <AppText variant="title" numberOfLines={3}>

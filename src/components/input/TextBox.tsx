@@ -32,6 +32,7 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
+  const acceptsLineBreaks = inputProps.multiline && !inputProps.submitBehavior;
 
   return (
     <InputFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
@@ -52,7 +53,7 @@ export function TextBox({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input(textVariant), inputProps.multiline && styles.multiline]}
+          style={[styles.input(textVariant), acceptsLineBreaks && styles.multiline]}
         />
         {unit ? <Hint align="right">{unit}</Hint> : null}
       </InputBox>

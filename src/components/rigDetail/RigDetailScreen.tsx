@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { PhotoGallery } from '@/components/photo/PhotoGallery';
 import type { Rig } from '@/domain/rig/rig';
 import { TabRigContext } from '@/hooks/useTabRig';
 import { MetersCard } from './MetersCard';
@@ -17,6 +18,7 @@ const TABS = [
   { label: 'Checklists', path: '/checklists' },
   { label: 'Costs', path: '/costs' },
 ];
+const PHOTO_SIZE = 48;
 const FILL_STYLE = { flex: 1, flexShrink: 1 };
 
 interface RigDetailScreenProps {
@@ -27,7 +29,14 @@ export function RigDetailScreen({ rig }: RigDetailScreenProps): ReactNode {
   const rigPath = `/rigs/${rig.id}`;
   return (
     <Screen>
-      <ScreenHeader title={rig.name}>
+      <ScreenHeader
+        title={rig.name}
+        leading={
+          rig.photoUri && (
+            <PhotoGallery label="Rig photo" paths={[rig.photoUri]} thumbnailSize={PHOTO_SIZE} />
+          )
+        }
+      >
         <IconButton
           icon="book-open-page-variant-outline"
           label="Service book"

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { BackupRow } from '@/components/backup/BackupRow';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
@@ -31,6 +32,7 @@ export function RecordsSection(): ReactNode {
   return (
     <Section title="Your records">
       <Card>
+        <BackupRow />
         {LINKS.map(({ href, ...rowProps }) => (
           <ListRow key={href} {...rowProps} hasChevron onPress={() => router.navigate(href)} />
         ))}

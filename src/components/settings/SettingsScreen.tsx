@@ -5,12 +5,14 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { AboutSection } from './AboutSection';
 import { RecordsSection } from './RecordsSection';
 import { RegionSection } from './RegionSection';
+import { RemindersSection } from './RemindersSection';
 
 export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
+        <RemindersSection />
         <RecordsSection />
         <RegionSection />
         <AboutSection />
