@@ -1,17 +1,27 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { RecoveryButton } from '@/components/backup/RecoveryButton';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/common/Screen';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
-import { getUserMessage } from '@/utils/errors';
+import { getUserMessage, UserFacingError } from '@/utils/errors';
 
 export function LoadFailedScreen(): ReactNode {
   const { garageStore } = useServices();
-  const error = useStore(garageStore.state, (state) =>
-    state.status === 'failed' ? state.error : null,
-  );
+  const { showError } = useFeedback();
+  const state = useStore(garageStore.state);
+
+  async function retryLoad(): Promise<void> {
+    await garageStore.loadGarage();
+    if (garageStore.state.getState().status === 'failed') showError('That didn’t work');
+  }
+
+  if (state.status !== 'failed') return null;
+  // Such an error names its own remedy, an app update, and recovery would overwrite intact records.
+  const isStoreIntact = state.error instanceof UserFacingError;
 
   return (
     <Screen>
@@ -20,9 +30,10 @@ export function LoadFailedScreen(): ReactNode {
           isError
           icon="database-alert-outline"
           title="Couldn’t open your records"
-          message={getUserMessage(error, 'Nothing on this phone has been changed or deleted.')}
+          message={getUserMessage(state.error, 'Nothing will be overwritten unless you choose it.')}
         >
-          <Button label="Retry" icon="refresh" onPress={() => void garageStore.loadGarage()} />
+          <Button label="Retry" icon="refresh" onPress={() => void retryLoad()} />
+          {!isStoreIntact && <RecoveryButton snapshot={state.snapshot} />}
         </EmptyState>
       </ScreenScrollView>
     </Screen>

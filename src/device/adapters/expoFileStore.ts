@@ -1,4 +1,4 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 
 import type { FileLocation, FileStore } from '../fileStore';
 import { moveExpoFile, toExpoDirectory, toExpoFile } from './expoFiles';
@@ -7,6 +7,19 @@ function createEmptyFile(location: FileLocation): File {
   const file = toExpoFile(location);
   file.create({ intermediates: true, overwrite: true });
   return file;
+}
+
+function runWithHandle<Result>(
+  location: FileLocation,
+  mode: FileMode,
+  operation: (handle: FileHandle) => Result,
+): Result {
+  const handle = toExpoFile(location).open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 export const expoFileStore: FileStore = {
@@ -22,20 +35,22 @@ export const expoFileStore: FileStore = {
   readBase64: (location) => toExpoFile(location).base64(),
 
   // File.slice loads the whole file and File.stream reads 1 KB at a time, so this uses a handle.
-  async readBytes(location, offset, byteCount) {
-    const handle = toExpoFile(location).open(FileMode.ReadOnly);
-    try {
+  readBytes: async (location, offset, byteCount) =>
+    runWithHandle(location, FileMode.ReadOnly, (handle) => {
       handle.offset = offset;
       return handle.readBytes(byteCount);
-    } finally {
-      handle.close();
-    }
-  },
+    }),
 
   writeText: async (location, text) => createEmptyFile(location).write(text),
   writeBase64: async (location, base64) =>
     createEmptyFile(location).write(base64, { encoding: 'base64' }),
-  appendText: async (location, text) => toExpoFile(location).write(text, { append: true }),
+
+  // On iOS, File.write with `append` calls an API that raises an Objective-C exception on a full disk.
+  appendText: async (location, text) =>
+    runWithHandle(location, FileMode.Append, (handle) =>
+      handle.writeBytes(new TextEncoder().encode(text)),
+    ),
+
   moveFile: (source, destination) => moveExpoFile(toExpoFile(source), destination),
 
   async deleteFile(location) {

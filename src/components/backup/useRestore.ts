@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import type { Garage } from '@/domain/garage';
+import { getPhotoPaths } from '@/domain/photo/photoPaths';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useFeedback } from '@/hooks/useFeedback';
+import { type Job, useJob } from '@/hooks/useJob';
+import { useServices } from '@/hooks/useServices';
+import { restoreBackup } from '@/lib/backup/restoreBackup';
+import { stageBackup, type StagedBackup } from '@/lib/backup/stageBackup';
+import type { JobContext } from '@/lib/job';
+import { createTemporaryLocation } from '@/lib/temporaryFiles';
+import { logError } from '@/utils/errors';
+import { formatCount, formatList } from '@/utils/text';
+
+const READ_FAILED_MESSAGE =
+  'Couldn’t read that file. Check that your phone has free storage and try again.';
+const RESTORE_FAILED_MESSAGE =
+  'Couldn’t restore, so nothing was changed. Check that your phone has free storage and choose the file again.';
+
+interface Restore {
+  job: Job;
+  /** The validated file that awaits the user's decision. */
+  staged: StagedBackup | null;
+  chooseFile: () => void;
+  startRestore: (backup: StagedBackup) => void;
+}
+
+function describeReplacement(garage: Garage): string {
+  const counts = formatList([
+    formatCount(garage.rigs.length, 'rig'),
+    formatCount(garage.tasks.length, 'task'),
+    formatCount(garage.serviceEntries.length, 'service'),
+    formatCount(getPhotoPaths(garage).size, 'photo'),
+  ]);
+  return `The backup replaces all your records and settings, including ${counts}. This can’t be undone.`;
+}
+
+export function useRestore(): Restore {
+  const services = useServices();
+  const { adapters, backupStatusStore, garageStore } = services;
+  const requestConfirmation = useConfirmation();
+  const { showSuccess } = useFeedback();
+  const job = useJob();
+  const [staged, setStaged] = useState<StagedBackup | null>(null);
+
+  useEffect(() => {
+    if (!staged) return;
+    return () => void adapters.files.deleteDirectory(staged.directory).catch(logError);
+  }, [adapters, staged]);
+
+  async function pickAndStageFile(jobContext: JobContext): Promise<void> {
+    const destination = createTemporaryLocation(adapters.createId, 'backup.json');
+    const file = await adapters.fileExchange.pickFile(destination);
+    if (!file) return;
+    setStaged(null);
+    setStaged(await stageBackup(adapters, file, jobContext));
+  }
+
+  async function confirmReplacement({ scope }: StagedBackup): Promise<boolean> {
+    const garage = garageStore.getGarage();
+    if (scope === 'rig' || garage.rigs.length === 0) return true;
+    return requestConfirmation({
+      title: 'Replace your records?',
+      message: describeReplacement(garage),
+      confirmLabel: 'Replace',
+      isDestructive: true,
+    });
+  }
+
+  async function confirmAndRestore(backup: StagedBackup, jobContext: JobContext): Promise<void> {
+    if (!(await confirmReplacement(backup))) return;
+    try {
+      await restoreBackup(services, backup, jobContext);
+    } finally {
+      setStaged(null);
+    }
+    if (backup.scope === 'garage') backupStatusStore.recordRestore();
+    router.dismissTo('/');
+    showSuccess(backup.scope === 'garage' ? 'Backup restored' : 'Rig added');
+  }
+
+  return {
+    job,
+    staged,
+    chooseFile: () => job.startJob(pickAndStageFile, READ_FAILED_MESSAGE),
+    startRestore: (backup) =>
+      job.startJob((jobContext) => confirmAndRestore(backup, jobContext), RESTORE_FAILED_MESSAGE),
+  };
+}
