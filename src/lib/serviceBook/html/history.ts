@@ -1,0 +1,90 @@
+import { formatMeterWithConversion, getMeterLabel, getMeterUnit } from '@/domain/meter/meterText';
+import { getMeterKinds } from '@/domain/meter/rigMeters';
+import type { ReceiptPhoto } from '@/domain/photo/photo';
+import type { Rig } from '@/domain/rig/rig';
+import { RIG_SYSTEM_LABELS, RIG_SYSTEMS } from '@/domain/rig/rigSystem';
+import type { ServiceEntry } from '@/domain/service/serviceEntry';
+import { formatCost } from '@/domain/service/serviceText';
+import { describeRange } from '@/domain/serviceBook/dateRange';
+import { getReceiptLayout } from '@/domain/serviceBook/receiptLayout';
+import type { ServiceBook } from '@/domain/serviceBook/serviceBook';
+import type { TextContext } from '@/domain/textContext';
+import { groupRecords } from '@/utils/records';
+import { formatCount, joinParts } from '@/utils/text';
+import { type Content, html, type Markup } from './markup';
+import { renderReceipts } from './receipts';
+import type { RenderContext } from './renderContext';
+import { renderSectionTitle, renderWithHeading } from './table';
+import { formatSubtotal } from './totals';
+
+/** Returns "Done by the owner · Odometer 44,600 mi · Generator 312 h". */
+function describeEntry(entry: ServiceEntry, rig: Rig, context: TextContext): string {
+  const provider = entry.doneBy === 'self' ? 'the owner' : entry.shop || 'a shop';
+  const readings = getMeterKinds(rig).map((meterKind) => {
+    const value = entry[meterKind];
+    if (value === null) return null;
+    const valueText = formatMeterWithConversion(value, getMeterUnit(rig, meterKind), context);
+    return `${getMeterLabel(rig, meterKind)} ${valueText}`;
+  });
+  return joinParts([`Done by ${provider}`, ...readings]);
+}
+
+function renderField(label: string, text: string): Content {
+  return (
+    text &&
+    html`<p><span class="secondary">${label}:</span> <span class="multiline">${text}</span></p>`
+  );
+}
+
+function renderEntry(
+  entry: ServiceEntry,
+  receipts: ReceiptPhoto[] | undefined,
+  { rig, taskTitles }: ServiceBook,
+  context: RenderContext,
+): Markup {
+  const dateText = context.formatter.formatDate(entry.date);
+  const titles = entry.taskIds.flatMap((taskId) => taskTitles.get(taskId) ?? []);
+  const hasUnmentionedTask = titles.some((title) => !entry.description.includes(title));
+
+  return html`<article class="unbroken">
+    <p class="entry-date">${dateText}</p>
+    <div class="entry-body">
+      ${entry.costCents > 0 && html`<b class="entry-cost">${formatCost(entry, context)}</b>`}
+      <p><b class="multiline">${entry.description}</b></p>
+      <p class="secondary">${describeEntry(entry, rig, context)}</p>
+      ${hasUnmentionedTask && renderField('Tasks', titles.join(', '))}
+      ${renderField('Parts', entry.parts)} ${renderField('Notes', entry.notes)}
+      ${receipts && renderReceipts(receipts, dateText, context)}
+    </div>
+  </article>`;
+}
+
+/** Renders every entry in full, grouped by system. */
+export function renderHistory(book: ServiceBook, context: RenderContext): Markup {
+  const title = renderSectionTitle('Service history', describeRange(book.range, context.formatter));
+  if (book.entries.length === 0) {
+    return renderWithHeading(title, [
+      html`<p class="empty">No service entries in this period.</p>`,
+    ]);
+  }
+
+  const receiptsByEntry = groupRecords(book.receipts, (receipt) => receipt.serviceId);
+  const groups = [...groupRecords(book.entries, (entry) => entry.system)]
+    .sort(([left], [right]) => RIG_SYSTEMS.indexOf(left) - RIG_SYSTEMS.indexOf(right))
+    .map(([system, entries], index) => {
+      const summary = joinParts([
+        formatCount(entries.length, 'entry', 'entries'),
+        formatSubtotal(entries, context),
+      ]);
+      return renderWithHeading(
+        [
+          index === 0 && title,
+          html`<h3>${RIG_SYSTEM_LABELS[system]} <small>${summary}</small></h3>`,
+        ],
+        entries.map((entry) => renderEntry(entry, receiptsByEntry.get(entry.id), book, context)),
+      );
+    });
+  return html`<section class="${getReceiptLayout(book.receipts.length).size}-receipts">
+    ${groups}
+  </section>`;
+}
