@@ -1,4 +1,9 @@
-import { type CalendarDate, getFirstDayOfMonth, getYear } from '@/utils/calendarDate';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  getFirstDayOfMonth,
+  getYear,
+} from '@/utils/calendarDate';
 
 export const SEASONS = ['spring', 'summer', 'fall', 'winter'] as const;
 export type Season = (typeof SEASONS)[number];
@@ -21,6 +26,9 @@ export interface SeasonOccurrence {
   seasonYear: SeasonYear;
   startDate: CalendarDate;
 }
+
+/** The following year is not a leap year either, so no gap that starts in it has a leap day. */
+const NON_LEAP_YEAR = 2001;
 
 function createOccurrence(
   year: number,
@@ -82,4 +90,16 @@ export function areStartMonthsInOrder({
   const ascendingSteps = [spring < summer, summer < fall, fall < winter, winter < spring];
   // Exactly one of the four steps crosses the end of the year.
   return ascendingSteps.filter(Boolean).length === 3;
+}
+
+/** Returns the fewest days from the start of one of `seasons` to the start of the next. */
+export function getShortestGapDays(
+  seasons: readonly Season[],
+  startMonths: SeasonStartMonths,
+): number {
+  const gaps = seasons.map((season) => {
+    const startDate = getFirstDayOfMonth(NON_LEAP_YEAR, startMonths[season]);
+    return countDaysBetween(startDate, getNextSeason(startDate, seasons, startMonths).startDate);
+  });
+  return Math.min(...gaps);
 }

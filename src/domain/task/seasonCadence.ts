@@ -43,3 +43,15 @@ export function getSeasonDone(
   }
   return getSeasonOn(doneDate, startMonths).seasonYear;
 }
+
+/** Returns the season that a skip marks as done: the due one, or the current one if it is later. */
+export function getSkippedSeason(
+  task: Task,
+  rig: Rig,
+  startMonths: SeasonStartMonths,
+  today: CalendarDate,
+): SeasonOccurrence {
+  const dueSeason = getDueSeason(task, rig, startMonths);
+  const currentSeason = getSeasonOn(today, startMonths);
+  return currentSeason.startDate > dueSeason.startDate ? currentSeason : dueSeason;
+}

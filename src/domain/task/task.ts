@@ -16,6 +16,14 @@ export type Cadence = (typeof CADENCES)[number];
 export const DATE_UNITS = ['day', 'month', 'year'] as const;
 export type DateUnit = (typeof DATE_UNITS)[number];
 
+/** Limits intervals and leads, so that a due date keeps the four-digit year that sorting needs. */
+export const MAX_DATE_UNIT_COUNT = 7500;
+
+const dateUnitCountSchema = z.int().nonnegative().max(MAX_DATE_UNIT_COUNT);
+const seasonYearSchema = z
+  .templateLiteral([z.int(), '-', z.enum(SEASONS)])
+  .check(z.regex(/^[1-9]\d{3}-/));
+
 export const taskSchema = z.object({
   id: idSchema,
   rigId: idSchema,
@@ -25,16 +33,16 @@ export const taskSchema = z.object({
   meterInterval: allowMissing(z.number().positive()),
   meterKind: allowMissing(z.enum(METER_KINDS)),
   meterLead: allowMissing(nonNegativeSchema),
-  dateInterval: allowMissing(z.int().positive()),
+  dateInterval: allowMissing(dateUnitCountSchema.positive()),
   dateUnit: allowMissing(z.enum(DATE_UNITS)),
-  dateLeadDays: allowMissing(z.int().nonnegative()),
+  dateLeadDays: allowMissing(dateUnitCountSchema),
   /** A due date that overrides `dateInterval` until the next service. */
   fixedDueDate: allowMissing(calendarDateSchema),
   seasons: z.array(z.enum(SEASONS)),
-  seasonLeadDays: allowMissing(z.int().nonnegative()),
+  seasonLeadDays: allowMissing(dateUnitCountSchema),
   lastDoneDate: allowMissing(calendarDateSchema),
   lastDoneMeter: allowMissing(nonNegativeSchema),
-  lastSeasonDone: allowMissing(z.templateLiteral([z.int(), '-', z.enum(SEASONS)])),
+  lastSeasonDone: allowMissing(seasonYearSchema),
   /** The part of `meterInterval` that had elapsed on a meter that was then replaced. */
   meterOffset: z.number().default(0),
   /** The service entry that set the baseline; `null` after a manual baseline or a replaced meter. */

@@ -15,7 +15,14 @@ import type {
   Status,
   UnknownDueStatus,
 } from './cadenceStatus';
-import { hasDateInterval, hasMeterCadence, hasSeasonCadence, type Task } from './task';
+import {
+  type Cadence,
+  CADENCES,
+  hasDateInterval,
+  hasMeterCadence,
+  hasSeasonCadence,
+  type Task,
+} from './task';
 import { isDue, type TaskStatus } from './taskStatus';
 
 export const STATUS_LABELS: Record<Status, string> = {
@@ -42,13 +49,18 @@ function describeRemaining(remainingAmount: number, amountText: string, zeroText
   return remainingAmount > 0 ? `Due in ${amountText}` : `${amountText} overdue`;
 }
 
+/** Returns "400 mi": the unsigned difference between the meter and the due reading. */
+export function formatRemainingValue(
+  { remainingValue, meterKind }: MeterDueStatus,
+  rig: Rig,
+  formatter: Formatter,
+): string {
+  return formatMeterValue(Math.abs(remainingValue), getMeterUnit(rig, meterKind), formatter);
+}
+
 function describeMeterDue(cadence: MeterDueStatus, rig: Rig, context: TextContext): string {
-  const { remainingValue, meterKind, dueReading } = cadence;
-  const amountText = formatMeterValue(
-    Math.abs(remainingValue),
-    getMeterUnit(rig, meterKind),
-    context.formatter,
-  );
+  const { remainingValue, dueReading } = cadence;
+  const amountText = formatRemainingValue(cadence, rig, context.formatter);
   return joinParts([
     describeRemaining(remainingValue, amountText, 'Due now'),
     // dueReading is negative if the task was already overdue when its meter was replaced.
@@ -107,21 +119,44 @@ export function describeDueValues({ cadences, rig }: TaskStatus, context: TextCo
   );
 }
 
-/** Returns "Every 5,000 mi or 12 months". */
-export function describeIntervals(task: Task, rig: Rig, formatter: Formatter): string {
+/** Returns "Due at 45,000 mi or May 9, 2027, whichever is first", and any input that is missing. */
+export function describeSchedule(taskStatus: TaskStatus, context: TextContext): string {
+  const { cadences, status } = taskStatus;
+  const dueValues = describeDueValues(taskStatus, context);
+  const kinds = cadences.map((cadence) => cadence.kind);
+  const suffix = kinds.includes('reading') && kinds.includes('date') ? ', whichever is first' : '';
+  const unknownCadence = cadences.find((cadence) => cadence.kind === 'unknown');
+  return joinParts([
+    dueValues && `Due ${dueValues}${suffix}`,
+    status === 'overdue' && 'Already overdue',
+    unknownCadence && MISSING_INPUT_MESSAGES[unknownCadence.missingInput],
+  ]);
+}
+
+/** Returns "Every 5,000 mi or 12 months" for those of `cadences` that `task` has. */
+export function describeIntervals(
+  task: Task,
+  rig: Rig,
+  formatter: Formatter,
+  cadences: readonly Cadence[] = CADENCES,
+): string {
   const intervals: string[] = [];
-  if (hasMeterCadence(task)) {
+  if (cadences.includes('meter') && hasMeterCadence(task)) {
     intervals.push(
       formatMeterValue(task.meterInterval, getMeterUnit(rig, task.meterKind), formatter),
     );
   }
-  if (hasDateInterval(task)) {
+  if (cadences.includes('date') && hasDateInterval(task)) {
     const omitsCount = task.dateInterval === 1 && intervals.length === 0;
     intervals.push(omitsCount ? task.dateUnit : formatCount(task.dateInterval, task.dateUnit));
   }
-  if (hasSeasonCadence(task)) {
+  if (cadences.includes('season') && hasSeasonCadence(task)) {
     intervals.push(formatList(SEASONS.filter((season) => task.seasons.includes(season))));
   }
-  if (intervals.length > 0) return `Every ${formatList(intervals, 'or')}`;
-  return task.fixedDueDate === null ? 'Doesn’t repeat' : 'On a set date';
+  const hasFixedDate = cadences.includes('date') && task.fixedDueDate !== null;
+  if (intervals.length === 0) return hasFixedDate ? 'On a set date' : 'Doesn’t repeat';
+
+  const intervalText = formatList(intervals, 'or');
+  if (!hasFixedDate) return `Every ${intervalText}`;
+  return `On a set date, ${hasDateInterval(task) ? 'then' : 'or'} every ${intervalText}`;
 }

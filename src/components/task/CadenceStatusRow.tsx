@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/common/ListRow';
+import { STATUS_APPEARANCES } from '@/constants/icons';
+import type { CadenceStatus } from '@/domain/task/cadenceStatus';
+import { describeNextReminder } from '@/domain/task/nextReminderText';
+import type { TaskStatus } from '@/domain/task/taskStatus';
+import { describeCadenceStatus, describeIntervals } from '@/domain/task/taskText';
+import { useTextContext } from '@/hooks/useGarage';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useAdapters } from '@/hooks/useServices';
+import { CADENCE_ICONS } from './cadenceIcons';
+
+interface CadenceStatusRowProps {
+  cadence: CadenceStatus;
+  taskStatus: TaskStatus;
+}
+
+export function CadenceStatusRow({ cadence, taskStatus }: CadenceStatusRowProps): ReactNode {
+  const { task, rig } = taskStatus;
+  const { clock } = useAdapters();
+  const textContext = useTextContext();
+  const permission = useNotificationPermission();
+  const reminderText =
+    permission === 'denied' || permission === 'undetermined'
+      ? 'No reminder while notifications are off'
+      : describeNextReminder(cadence, taskStatus, clock.getNow(), textContext);
+
+  return (
+    <ListRow
+      icon={CADENCE_ICONS[cadence.cadence]}
+      title={describeIntervals(task, rig, textContext.formatter, [cadence.cadence])}
+      status={{
+        text: describeCadenceStatus(cadence, rig, textContext),
+        color: STATUS_APPEARANCES[cadence.status].color,
+      }}
+      subtitle={reminderText ?? undefined}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { type ReactNode, useCallback, useMemo } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Card, CardContent } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
+import { GroupedList } from '@/components/common/GroupedList';
+import { Hint } from '@/components/common/Hint';
+import { Screen, ScreenFooter } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Section } from '@/components/common/Section';
+import { ServiceRow } from '@/components/service/ServiceRow';
+import type { Rig } from '@/domain/rig/rig';
+import type { ServiceEntry } from '@/domain/service/serviceEntry';
+import { sortNewestFirst } from '@/domain/service/serviceLog';
+import type { Task } from '@/domain/task/task';
+import { openServiceForm } from '@/hooks/navigation';
+import { useGarage } from '@/hooks/useGarage';
+import { TaskActionButtons } from './TaskActionButtons';
+import { TaskSummary } from './TaskSummary';
+
+const HISTORY_TITLE = 'Past services';
+
+function getEntryId(entry: ServiceEntry): string {
+  return entry.id;
+}
+
+function EmptyHistory(): ReactNode {
+  return (
+    <Section title={HISTORY_TITLE}>
+      <Card>
+        <CardContent>
+          <Hint>None yet. Services you log for this task are listed here.</Hint>
+        </CardContent>
+      </Card>
+    </Section>
+  );
+}
+
+interface TaskDetailScreenProps {
+  task: Task;
+  rig: Rig;
+}
+
+export function TaskDetailScreen({ task, rig }: TaskDetailScreenProps): ReactNode {
+  const { serviceEntries } = useGarage('serviceEntries');
+  const entries = useMemo(
+    () => sortNewestFirst(serviceEntries.filter((entry) => entry.taskIds.includes(task.id))),
+    [serviceEntries, task.id],
+  );
+  const sections = useMemo(() => [{ title: HISTORY_TITLE, items: entries }], [entries]);
+  const renderRow = useCallback(
+    (entry: ServiceEntry) => <ServiceRow entry={entry} rig={rig} />,
+    [rig],
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={task.title} />
+      <GroupedList
+        sections={sections}
+        getKey={getEntryId}
+        renderRow={renderRow}
+        header={
+          <>
+            <TaskSummary task={task} rig={rig} />
+            <TaskActionButtons task={task} rig={rig} serviceCount={entries.length} />
+            {entries.length === 0 && <EmptyHistory />}
+          </>
+        }
+      />
+      <ScreenFooter>
+        <Columns>
+          <Button
+            label="Edit"
+            icon="pencil-outline"
+            variant="secondary"
+            onPress={() => router.navigate(`/tasks/${task.id}/edit`)}
+          />
+          {!task.archived && (
+            <Button
+              label="Log service"
+              icon="wrench-outline"
+              onPress={() => openServiceForm(rig.id, [task.id])}
+            />
+          )}
+        </Columns>
+      </ScreenFooter>
+    </Screen>
+  );
+}

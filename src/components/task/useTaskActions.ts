@@ -1,0 +1,54 @@
+import type { Rig } from '@/domain/rig/rig';
+import type { Task } from '@/domain/task/task';
+import { deleteTask, setTaskArchived, skipSeason } from '@/domain/task/taskChanges';
+import { describeDeletion, describeSkip } from '@/domain/task/taskDetailText';
+import { closeScreen } from '@/hooks/navigation';
+import { useCommitWithToast } from '@/hooks/useCommitWithToast';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useTextContext } from '@/hooks/useGarage';
+import { useToday } from '@/hooks/useToday';
+
+interface TaskActions {
+  setArchived(isArchived: boolean): void;
+  confirmSkip(): Promise<void>;
+  confirmDeletion(serviceCount: number): Promise<void>;
+}
+
+export function useTaskActions(task: Task, rig: Rig): TaskActions {
+  const commitWithToast = useCommitWithToast();
+  const requestConfirmation = useConfirmation();
+  const textContext = useTextContext();
+  const today = useToday();
+
+  return {
+    setArchived(isArchived) {
+      const message = isArchived ? 'Task archived' : 'Task restored';
+      void commitWithToast((garage) => setTaskArchived(garage, task.id, isArchived), message);
+    },
+
+    async confirmSkip() {
+      const isConfirmed = await requestConfirmation({
+        title: 'Skip this season?',
+        message: describeSkip(task, rig, today, textContext),
+        confirmLabel: 'Skip',
+      });
+      if (!isConfirmed) return;
+      await commitWithToast((garage) => skipSeason(garage, task.id, today), 'Season skipped');
+    },
+
+    async confirmDeletion(serviceCount) {
+      const isConfirmed = await requestConfirmation({
+        title: `Delete “${task.title}”?`,
+        message: describeDeletion(serviceCount),
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      const isDeleted = await commitWithToast(
+        (garage) => deleteTask(garage, task.id),
+        'Task deleted',
+      );
+      if (isDeleted) closeScreen();
+    },
+  };
+}
