@@ -2,11 +2,18 @@ import '@expo/metro-runtime';
 import '@/constants/unistyles';
 
 import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
 import { type ReactNode, Suspense, use } from 'react';
 
 import { AppRoot } from '@/AppRoot';
 import { DevPanel } from './panel/DevPanel';
 import { createBrowserDevice } from './standIns/browserDevice';
+
+// A phone build links the icon font natively; a browser has to load it.
+void loadAsync(
+  'MaterialDesignIcons',
+  require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+);
 
 const devicePromise = createBrowserDevice();
 

@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 

@@ -11,7 +11,6 @@ import { type PhotoInputOptions, usePhotoInput } from './usePhotoInput';
 
 interface PhotoInputProps extends PhotoInputOptions {
   label: string;
-  paths: readonly string[];
   maxCount: number;
   onRemove: (path: string) => void;
 }
@@ -23,7 +22,10 @@ export function PhotoInput({
   onRemove,
   ...options
 }: PhotoInputProps): ReactNode {
-  const { isAdding, errorMessage, takePhoto, pickFromLibrary } = usePhotoInput(options);
+  const { isAdding, errorMessage, takePhoto, pickFromLibrary } = usePhotoInput({
+    paths,
+    ...options,
+  });
   const remainingCount = maxCount - paths.length;
   useSaveLock(isAdding);
 

@@ -11,6 +11,7 @@ const CAMERA_DENIED_MESSAGE =
 const PICK_FAILED_MESSAGE = 'The photo couldn’t be added. Try again, or save without it.';
 
 export interface PhotoInputOptions {
+  paths: readonly string[];
   onAdd: (photos: Photo[]) => void;
   /** Runs around the system picker, during which Android may destroy the app. */
   wrapPick?: (pick: () => Promise<string[]>) => Promise<string[]>;
@@ -25,6 +26,7 @@ interface PhotoInputState {
 
 /** Imports picked photos, and on unmount deletes those that no saved record refers to. */
 export function usePhotoInput({
+  paths,
   onAdd,
   wrapPick = (pick) => pick(),
 }: PhotoInputOptions): PhotoInputState {
@@ -32,27 +34,32 @@ export function usePhotoInput({
   const { files, photoPicker } = adapters;
   const [isAdding, setIsAdding] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // A recovered draft starts with photos that are not saved yet.
+  const [initialPaths] = useState(paths);
+  const isPickerOpenRef = useRef(false);
   /** `null` once unmounted. */
   const addedPathsRef = useRef<string[] | null>(null);
 
   useEffect(() => {
-    const addedPaths: string[] = [];
+    const addedPaths = [...initialPaths];
     addedPathsRef.current = addedPaths;
     return () => {
       addedPathsRef.current = null;
-      void deleteUnsavedPhotos(files, garageStore, addedPaths);
+      // An unmount under the picker means that Android destroyed the activity; a draft needs the files.
+      if (!isPickerOpenRef.current) void deleteUnsavedPhotos(files, garageStore, addedPaths);
     };
-  }, [files, garageStore]);
+  }, [files, garageStore, initialPaths]);
 
   async function addPhotos(pickUris: () => Promise<string[]>): Promise<void> {
     setErrorMessage(null);
     setIsAdding(true);
     try {
       const result = await importPhotos(adapters, await pickUris());
-      const paths = result.photos.map((photo) => photo.fileUri);
-      if (!addedPathsRef.current) return await deleteUnsavedPhotos(files, garageStore, paths);
-      addedPathsRef.current.push(...paths);
-      if (paths.length > 0) onAdd(result.photos);
+      const importedPaths = result.photos.map((photo) => photo.fileUri);
+      if (!addedPathsRef.current)
+        return await deleteUnsavedPhotos(files, garageStore, importedPaths);
+      addedPathsRef.current.push(...importedPaths);
+      if (importedPaths.length > 0) onAdd(result.photos);
       setErrorMessage(result.errorMessage);
     } catch (error) {
       setErrorMessage(getUserMessage(error, PICK_FAILED_MESSAGE));
@@ -61,10 +68,17 @@ export function usePhotoInput({
     }
   }
 
+  function openPicker(pick: () => Promise<string[]>): Promise<string[]> {
+    isPickerOpenRef.current = true;
+    return wrapPick(pick).finally(() => {
+      isPickerOpenRef.current = false;
+    });
+  }
+
   async function openCamera(): Promise<string[]> {
     if (!(await photoPicker.requestCameraPermission()))
       throw new UserFacingError(CAMERA_DENIED_MESSAGE);
-    return wrapPick(() => photoPicker.takePhoto());
+    return openPicker(() => photoPicker.takePhoto());
   }
 
   return {
@@ -72,6 +86,6 @@ export function usePhotoInput({
     errorMessage,
     takePhoto: () => void addPhotos(openCamera),
     pickFromLibrary: (selectionLimit) =>
-      void addPhotos(() => wrapPick(() => photoPicker.pickFromLibrary(selectionLimit))),
+      void addPhotos(() => openPicker(() => photoPicker.pickFromLibrary(selectionLimit))),
   };
 }
