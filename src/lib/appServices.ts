@@ -5,6 +5,7 @@ import { createFormatter, type Formatter } from '@/utils/formatter';
 import { type BackupStatusStore, createBackupStatusStore } from './backup/backupStatusStore';
 import { createGarageStore, type GarageStore } from './garageStore';
 import { deleteRemovedPhotos } from './photos/photoCleanup';
+import { deleteOrphanedPhotos } from './recovery/orphanedPhotos';
 import { startSnapshotUpdates } from './recovery/snapshotUpdates';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
 import { deleteTemporaryFiles } from './temporaryFiles';
@@ -40,6 +41,7 @@ export function startAppServices(services: AppServices): Unsubscribe {
     garageStore.addCommitListener((commit) => void deleteRemovedPhotos(adapters.files, commit)),
   ];
   void garageStore.loadGarage();
+  deleteOrphanedPhotos(adapters, garageStore).catch(logError);
   deleteTemporaryFiles(adapters.files).catch(logError);
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,5 +1,8 @@
-import { buildRig } from '@test/builders';
+import { buildGarage, buildRig } from '@test/builders';
 import { createFakeDevice } from '@test/fakes/fakeDevice';
+import fullBackup from '@test/fixtures/backup/version-1.json';
+import storeFixture from '@test/fixtures/store/version-1.json';
+import { storeGarage } from '@test/storeGarage';
 import { createGarageStore } from './garageStore';
 
 async function createLoadedStore(device = createFakeDevice()) {
@@ -41,4 +44,25 @@ it('refuses a commit after a failed load', async () => {
   const { store } = await createLoadedStore(device);
 
   await expect(store.commitChange(addRig(buildRig()))).rejects.toThrow('received "failed"');
+});
+
+it('loads every value of the version 1 store fixture', async () => {
+  const { format, version, scope, exportedAt, files, ...expectedGarage } = fullBackup;
+  const device = createFakeDevice();
+  await device.storage.multiSet(Object.entries(storeFixture));
+
+  const { store } = await createLoadedStore(device);
+
+  expect(store.getGarage()).toMatchObject(expectedGarage);
+});
+
+it('ignores a recovery that is queued behind a successful retry', async () => {
+  const device = createFakeDevice();
+  await storeGarage(device, buildGarage());
+  device.faults.failAtCall(0);
+  const { store } = await createLoadedStore(device);
+
+  await Promise.all([store.loadGarage(), store.recoverGarage()]);
+
+  expect(store.getGarage()).toEqual(buildGarage());
 });

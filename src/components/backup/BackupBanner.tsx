@@ -18,7 +18,7 @@ export function BackupBanner(): ReactNode {
     >
       <Button
         label="Back up"
-        variant="outline"
+        variant="secondary"
         isSmall
         onPress={() => router.navigate('/backup')}
       />

@@ -48,7 +48,7 @@ export function RestorePreview({ staged }: RestorePreviewProps): ReactNode {
         >
           <Button
             label="Back up first"
-            variant="outline"
+            variant="secondary"
             isSmall
             onPress={() => router.navigate('/backup')}
           />

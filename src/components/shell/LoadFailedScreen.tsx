@@ -30,7 +30,7 @@ export function LoadFailedScreen(): ReactNode {
           isError
           icon="database-alert-outline"
           title="Couldn’t open your records"
-          message={getUserMessage(state.error, 'Nothing will be overwritten unless you choose it.')}
+          message={getUserMessage(state.error, 'Chockbook hasn’t changed or deleted anything.')}
         >
           <Button label="Retry" icon="refresh" onPress={() => void retryLoad()} />
           {!isStoreIntact && <RecoveryButton snapshot={state.snapshot} />}

@@ -2,8 +2,7 @@ import type { DeviceAdapters } from '@/device/deviceAdapters';
 import { toDocumentLocation } from '@/device/fileStore';
 import { replacePhotoPaths } from '@/domain/backup/replacePhotoPaths';
 import { importRig } from '@/domain/backup/rigHandOver';
-import { PHOTO_DIRECTORY } from '@/domain/fieldSchemas';
-import { getPhotoPaths } from '@/domain/photo/photoPaths';
+import { createPhotoPath, getPhotoPaths } from '@/domain/photo/photoPaths';
 import type { GarageStore } from '@/lib/garageStore';
 import { type JobContext, reportProgress } from '@/lib/job';
 import { deletePhotoFiles } from '@/lib/photos/photoCleanup';
@@ -24,7 +23,7 @@ async function assignPhotoPaths(
   for (const path of getPhotoPaths(staged.garage)) {
     const keepsPath =
       staged.scope === 'garage' && (await files.getByteCount(toDocumentLocation(path))) === null;
-    newPaths.set(path, keepsPath ? path : `${PHOTO_DIRECTORY}/${createId()}.jpg`);
+    newPaths.set(path, keepsPath ? path : createPhotoPath(createId));
   }
   return newPaths;
 }

@@ -1,0 +1,41 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Page } from '@playwright/test';
+
+import {
+  chooseFile,
+  getButton,
+  getVisibleText,
+  openSampleGarage,
+  test,
+  toggleDevPanel,
+} from './preview';
+
+async function exportBackup(page: Page) {
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Back up,/).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export backup').click(),
+  ]);
+  const filePath = await download.path();
+  return { filePath, backup: JSON.parse(await readFile(filePath, 'utf8')) };
+}
+
+test('a garage with photos exports and restores into an empty one', async ({ page }) => {
+  await openSampleGarage(page);
+  const original = await exportBackup(page);
+  expect(original.backup.files.length).toBeGreaterThan(0);
+
+  await toggleDevPanel(page);
+  await getButton(page, /^Erase/).click();
+  await expect(getVisibleText(page, 'No rigs yet')).toBeVisible();
+  await getButton(page, 'Restore a backup').click();
+  await chooseFile(page, 'Choose file', original.filePath);
+  await getButton(page, 'Restore this backup').click();
+  await expect(getButton(page, /^Big Blue,/)).toBeVisible();
+
+  await page.reload();
+  const restored = await exportBackup(page);
+  expect(restored.backup).toEqual({ ...original.backup, exportedAt: expect.any(String) });
+});
