@@ -4,19 +4,22 @@ import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/common/Banner';
 import { Columns } from '@/components/common/Columns';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { Hint } from '@/components/common/Hint';
 import { DateField, NumberField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import type { MeterReading } from '@/domain/meter/meterReading';
 import { getMeterLabel, getMeterUnit } from '@/domain/meter/meterText';
+import { deleteReading } from '@/domain/meter/readingChanges';
 import { createReadingFormSchema, formatMeterInputs } from '@/domain/meter/readingForm';
+import { describeReadingDeletion } from '@/domain/meter/readingText';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
 import { describeUnchangedTrailers } from '@/domain/rig/towingText';
 import { useGarage } from '@/hooks/useGarage';
+import { useRevalidation } from '@/hooks/useRevalidation';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { DeleteReadingButton } from './DeleteReadingButton';
 import { useReadingSave } from './useReadingSave';
 
 interface EditReadingScreenProps {
@@ -33,6 +36,7 @@ export function EditReadingScreen({ reading, rig }: EditReadingScreenProps): Rea
     resolver: zodResolver(createReadingFormSchema(adapters.locale, today)),
     defaultValues: { date: reading.date, ...formatMeterInputs(reading, formatter) },
   });
+  useRevalidation(form);
   const trailerNote = describeUnchangedTrailers(rigs, rig.id);
 
   return (
@@ -61,7 +65,13 @@ export function EditReadingScreen({ reading, rig }: EditReadingScreenProps): Rea
         ))}
       </Columns>
       {trailerNote ? <Hint>{trailerNote}</Hint> : null}
-      <DeleteReadingButton reading={reading} rig={rig} />
+      <DeleteButton
+        label="Delete reading"
+        dialogTitle="Delete this reading?"
+        getDialogMessage={(garage) => describeReadingDeletion(garage, reading, rig, formatter)}
+        change={(garage) => deleteReading(garage, reading.id)}
+        successMessage="Reading deleted"
+      />
     </FormScreen>
   );
 }

@@ -45,7 +45,7 @@ export function MeterUpdateField({
       name={meterKind}
       label={joinParts([meterLabel, describeLastReading(context, rig, meterKind, today)])}
       aria-label={isTrip ? 'Trip distance' : meterLabel}
-      placeholder={isTrip ? 'Trip distance' : undefined}
+      placeholder={isTrip ? 'This trip' : undefined}
       unit={isPreviewBelow ? unit : (preview ?? unit)}
       hint={isPreviewBelow ? preview : undefined}
       textVariant={isCompact ? 'title' : 'figure'}

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { createOptions } from '@/components/input/options';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import { isTrailer, type Rig } from '@/domain/rig/rig';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { MeterUpdateField } from './MeterUpdateField';
 import { TrailerTripCard } from './TrailerTripCard';
 import { useMeterUpdateForm } from './useMeterUpdateForm';
@@ -20,9 +21,10 @@ interface UpdateMetersSheetProps {
 export function UpdateMetersSheet({ rig }: UpdateMetersSheetProps): ReactNode {
   const { form, context, saveUpdate } = useMeterUpdateForm(rig);
   const { control } = form;
+  const title = useCompactLayout() ? rig.name : `Update meters · ${rig.name}`;
 
   return (
-    <FormSheet title={`Update meters · ${rig.name}`} form={form} onSave={saveUpdate}>
+    <FormSheet title={title} form={form} onSave={saveUpdate}>
       {isTrailer(rig) && (
         <RadioChipsField
           control={control}
@@ -49,13 +51,13 @@ export function UpdateMetersSheet({ rig }: UpdateMetersSheetProps): ReactNode {
           index={index}
         />
       ))}
-      {/* Replaces the sheet, because iOS presents a screen pushed from a sheet as another modal. */}
+      {/* Dismisses the sheet, because iOS presents a screen pushed from a sheet as another modal. */}
       <Button
         label="Past readings"
         icon="history"
         variant="link"
         isSmall
-        onPress={() => router.replace(`/rigs/${rig.id}/readings`)}
+        onPress={() => router.dismissTo(`/rigs/${rig.id}/readings`)}
       />
     </FormSheet>
   );

@@ -1,38 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import type { Rig } from '@/domain/rig/rig';
 import { deleteRig } from '@/domain/rig/rigChanges';
 import { describeRigDeletion } from '@/domain/rig/rigDeletionText';
-import { useCommitWithToast } from '@/hooks/useCommitWithToast';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useServices } from '@/hooks/useServices';
 
 interface RigActionsProps {
   rig: Rig;
 }
 
 export function RigActions({ rig }: RigActionsProps): ReactNode {
-  const { garageStore } = useServices();
-  const requestConfirmation = useConfirmation();
-  const commitWithToast = useCommitWithToast();
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${rig.name}?`,
-      message: describeRigDeletion(garageStore.getGarage(), rig.id),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const isDeleted = await commitWithToast((garage) => deleteRig(garage, rig.id), 'Rig deleted');
-    if (isDeleted) router.dismissTo('/');
-  }
-
   return (
     <>
       <Section title="Records">
@@ -53,11 +34,13 @@ export function RigActions({ rig }: RigActionsProps): ReactNode {
           />
         </Card>
       </Section>
-      <Button
+      <DeleteButton
         label="Delete rig"
-        icon="trash-can-outline"
-        variant="danger"
-        onPress={() => void confirmDeletion()}
+        dialogTitle={`Delete ${rig.name}?`}
+        getDialogMessage={(garage) => describeRigDeletion(garage, rig.id)}
+        change={(garage) => deleteRig(garage, rig.id)}
+        successMessage="Rig deleted"
+        onDeleted={() => router.dismissTo('/')}
       />
     </>
   );

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import type { Garage, GarageChange } from '@/domain/garage';
+import { closeScreen } from '@/hooks/navigation';
+import { useCommitWithToast } from '@/hooks/useCommitWithToast';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useServices } from '@/hooks/useServices';
+import { Button } from './Button';
+
+interface DeleteButtonProps {
+  label: string;
+  dialogTitle: string;
+  /** Says what `change` removes. */
+  getDialogMessage: (garage: Garage) => string;
+  change: GarageChange;
+  successMessage: string;
+  /** Defaults to `closeScreen`. */
+  onDeleted?: () => void;
+}
+
+/** Asks for confirmation, commits `change` and leaves the screen. */
+export function DeleteButton({
+  label,
+  dialogTitle,
+  getDialogMessage,
+  change,
+  successMessage,
+  onDeleted = closeScreen,
+}: DeleteButtonProps): ReactNode {
+  const { garageStore } = useServices();
+  const requestConfirmation = useConfirmation();
+  const commitWithToast = useCommitWithToast();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: dialogTitle,
+      message: getDialogMessage(garageStore.getGarage()),
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await commitWithToast(change, successMessage))) onDeleted();
+  }
+
+  return (
+    <Button
+      label={label}
+      icon="trash-can-outline"
+      variant="danger"
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}
