@@ -1,3 +1,41 @@
-export function LogTab(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
+import { openServiceForm } from '@/hooks/navigation';
+import { useTabRig } from '@/hooks/useTabRig';
+import { LogList } from './LogList';
+import { openCsvScreen } from './serviceNavigation';
+import { useServiceLog } from './useServiceLog';
+
+export function LogTab(): ReactNode {
+  const rig = useTabRig();
+  const log = useServiceLog(rig.id);
+
+  return (
+    <>
+      {log.years.length > 0 ? (
+        <LogList log={log} rig={rig} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon="notebook-outline"
+            title="No services yet"
+            message="Log work as it’s done, or add past receipts to build this rig’s history."
+          >
+            <Button
+              label="Import from CSV"
+              icon="file-import-outline"
+              variant="outline"
+              onPress={() => openCsvScreen('import', rig.id)}
+            />
+          </EmptyState>
+        </ScreenScrollView>
+      )}
+      <ScreenFooter>
+        <Button label="Log service" icon="wrench-outline" onPress={() => openServiceForm(rig.id)} />
+      </ScreenFooter>
+    </>
+  );
 }

@@ -4,10 +4,14 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { RIG_SYSTEM_ICONS } from '@/constants/icons';
 import type { Rig } from '@/domain/rig/rig';
-import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { listReceipts } from '@/domain/service/serviceRecords';
-import { describeDoneBy, formatCost, formatPrimaryReading } from '@/domain/service/serviceText';
+import {
+  describeDoneBy,
+  formatCost,
+  formatPrimaryReading,
+  getServiceTitle,
+} from '@/domain/service/serviceText';
 import { useGarage, useTextContext } from '@/hooks/useGarage';
 import { formatCount, joinParts } from '@/utils/text';
 
@@ -27,7 +31,7 @@ export function ServiceRow({ entry, rig, isYearHidden }: ServiceRowProps): React
   return (
     <ListRow
       icon={RIG_SYSTEM_ICONS[entry.system]}
-      title={entry.description || RIG_SYSTEM_LABELS[entry.system]}
+      title={getServiceTitle(entry)}
       subtitle={joinParts([
         isYearHidden
           ? formatter.formatShortDate(entry.date, entry.date)

@@ -30,10 +30,10 @@ export const serviceFormValuesSchema = serviceEntrySchema.omit({ costCents: true
 
 export type ServiceFormValues = z.infer<typeof serviceFormValuesSchema>;
 
-export interface ServicePrefill {
-  taskIds: string[];
-  description: string;
-  system: RigSystem | null;
+interface ServicePrefill {
+  taskIds?: string[];
+  description?: string;
+  system?: RigSystem | null;
 }
 
 interface ValuesContext {
@@ -62,8 +62,8 @@ function prefillMeters({ garage, rig, today, formatter }: ValuesContext): MeterI
 
 export function createNewServiceValues(
   id: string,
-  { taskIds, description, system }: ServicePrefill,
   context: ValuesContext,
+  { taskIds = [], description = '', system }: ServicePrefill = {},
 ): ServiceFormValues {
   const { garage, rig, today } = context;
   const linkedTasks = listLinkedTasks(garage.tasks, { rigId: rig.id, taskIds });

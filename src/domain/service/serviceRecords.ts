@@ -16,3 +16,10 @@ export function listLinkedTasks(
     .flatMap((taskId) => findById(tasks, taskId) ?? [])
     .filter((task) => task.rigId === rigId);
 }
+
+/** Returns the linked tasks that still count `entry` as their last service once it is deleted. */
+export function listDependentTasks(tasks: readonly Task[], entry: ServiceEntry): Task[] {
+  return listLinkedTasks(tasks, entry).filter(
+    ({ lastDoneDate }) => lastDoneDate === null || lastDoneDate <= entry.date,
+  );
+}

@@ -1,15 +1,23 @@
 import { formatMeterValue, getMeterUnit } from '@/domain/meter/meterText';
+import { isEmptyReading } from '@/domain/meter/readingChanges';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
+import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { Task } from '@/domain/task/task';
 import type { TextContext } from '@/domain/textContext';
 import type { Formatter } from '@/utils/formatter';
+import { formatCount, formatList, joinParts } from '@/utils/text';
 import type { ServiceEntry } from './serviceEntry';
 
 export const DONE_BY_LABELS: Record<ServiceEntry['doneBy'], string> = {
   self: 'Myself',
   shop: 'A shop',
 };
+
+/** An imported entry can lack a description. */
+export function getServiceTitle({ description, system }: ServiceEntry): string {
+  return description || RIG_SYSTEM_LABELS[system];
+}
 
 /** Returns "Myself", the shop's name, or "A shop" if it has none. */
 export function describeDoneBy({ doneBy, shop }: ServiceEntry): string {
@@ -36,4 +44,23 @@ export function formatPrimaryReading(
 /** Returns the description of a service for which the owner entered none. */
 export function joinTaskTitles(linkedTasks: readonly Task[]): string {
   return linkedTasks.map((task) => task.title).join(', ');
+}
+
+/** Returns the message of the dialog that asks before deleting `entry`. */
+export function describeServiceDeletion(
+  entry: ServiceEntry,
+  receiptCount: number,
+  dependentTasks: readonly Task[],
+): string {
+  const deletedItems = ['the service'];
+  if (!isEmptyReading(entry)) deletedItems.push('its meter reading');
+  if (receiptCount > 0) deletedItems.push(formatCount(receiptCount, 'receipt photo'));
+  const titles = formatList(dependentTasks.map((task) => `“${task.title}”`));
+  return joinParts(
+    [
+      `This deletes ${formatList(deletedItems)}.`,
+      titles && `${titles} will still count as done, so check the last-done date afterward.`,
+    ],
+    ' ',
+  );
 }

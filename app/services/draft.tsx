@@ -1,0 +1,1 @@
+export { DraftRecoveryScreen as default } from '@/components/service/DraftRecoveryScreen';

@@ -1,0 +1,51 @@
+import { type ReactNode, useCallback } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { GroupedList } from '@/components/common/GroupedList';
+import type { Rig } from '@/domain/rig/rig';
+import type { ServiceEntry } from '@/domain/service/serviceEntry';
+import { LogToolbar } from './LogToolbar';
+import { ServiceRow } from './ServiceRow';
+import type { ServiceLog } from './useServiceLog';
+
+interface LogListProps {
+  log: ServiceLog;
+  rig: Rig;
+}
+
+function getEntryId(entry: ServiceEntry): string {
+  return entry.id;
+}
+
+export function LogList({ log, rig }: LogListProps): ReactNode {
+  const renderRow = useCallback(
+    (entry: ServiceEntry) => <ServiceRow entry={entry} rig={rig} isYearHidden />,
+    [rig],
+  );
+
+  function clearFilters(): void {
+    log.setQuery('');
+    log.setFilter({ system: null, year: null });
+  }
+
+  return (
+    <GroupedList
+      sections={log.sections}
+      getKey={getEntryId}
+      renderRow={renderRow}
+      header={<LogToolbar log={log} rigId={rig.id} />}
+      footer={
+        log.sections.length === 0 && (
+          <EmptyState
+            icon="magnify"
+            title="No services match"
+            message="Try other words, another system or another year."
+          >
+            <Button label="Show all services" variant="outline" onPress={clearFilters} />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

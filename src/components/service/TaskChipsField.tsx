@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { ModalSheet } from '@/components/common/ModalSheet';
+import { Chip } from '@/components/input/Chip';
+import { CheckboxChips } from '@/components/input/ChipGroup';
+import type { Option } from '@/components/input/options';
+import type { Rig } from '@/domain/rig/rig';
+import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
+import { listLinkedTasks } from '@/domain/service/serviceRecords';
+import { suggestTasks } from '@/domain/service/serviceSuggestions';
+import type { Task } from '@/domain/task/task';
+import { useGarage } from '@/hooks/useGarage';
+import { useTaskStatuses } from '@/hooks/useTaskStatuses';
+import { findById, groupRecords } from '@/utils/records';
+import type { ServiceForm } from './useServiceForm';
+
+interface TaskChipsFieldProps {
+  form: ServiceForm;
+  rig: Rig;
+  suggestedTaskIds?: readonly string[];
+}
+
+function toOption(task: Task): Option<string> {
+  return { value: task.id, label: task.title };
+}
+
+export function TaskChipsField({
+  form,
+  rig,
+  suggestedTaskIds = [],
+}: TaskChipsFieldProps): ReactNode {
+  const { tasks } = useGarage('tasks');
+  const taskStatuses = useTaskStatuses(rig);
+  const { field } = useController({
+    control: form.control,
+    name: 'taskIds',
+    rules: { deps: ['odometer', 'genHours', 'description', 'nextDueDates'] },
+  });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // State, so that a chip keeps its position when it is toggled.
+  const [initialTaskIds] = useState(() => [
+    ...field.value,
+    ...suggestedTaskIds,
+    ...suggestTasks(taskStatuses).map((task) => task.id),
+  ]);
+
+  const activeTasks = taskStatuses.map(({ task }) => task);
+  const visibleTasks = listLinkedTasks(tasks, {
+    rigId: rig.id,
+    taskIds: [...initialTaskIds, ...field.value],
+  });
+  const hasHiddenTasks = activeTasks.some((task) => !visibleTasks.includes(task));
+  if (visibleTasks.length === 0 && !hasHiddenTasks) return null;
+
+  function setTaskIds(taskIds: string[]): void {
+    const previousSystem = findById(tasks, field.value[0])?.system ?? 'other';
+    const system = findById(tasks, taskIds[0])?.system ?? 'other';
+    // The system follows the first task until the owner selects a different one.
+    if (form.getValues('system') === previousSystem) form.setValue('system', system);
+    field.onChange(taskIds);
+  }
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  const selectionProps = { value: field.value, onChange: setTaskIds };
+  return (
+    <>
+      <CheckboxChips label="Tasks done" options={visibleTasks.map(toOption)} {...selectionProps}>
+        {hasHiddenTasks && (
+          <Chip label={visibleTasks.length > 0 ? 'More…' : 'Choose tasks…'} onPress={openSheet} />
+        )}
+      </CheckboxChips>
+      {isSheetOpen && (
+        <ModalSheet title="Tasks done" onClose={() => setIsSheetOpen(false)}>
+          {[...groupRecords(activeTasks, (task) => task.system)].map(([system, systemTasks]) => (
+            <CheckboxChips
+              key={system}
+              label={RIG_SYSTEM_LABELS[system]}
+              options={systemTasks.map(toOption)}
+              {...selectionProps}
+            />
+          ))}
+          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+        </ModalSheet>
+      )}
+    </>
+  );
+}

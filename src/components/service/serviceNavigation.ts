@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+import type { Task } from '@/domain/task/task';
+import { closeScreen } from '@/hooks/navigation';
+
+/** Leaves the current screen, for the list of `tasks` if any lost the service behind its baseline. */
+export function closeOrReviewTasks(rigId: string, tasks: readonly Task[]): void {
+  if (tasks.length === 0) return closeScreen();
+  const taskIds = tasks.map((task) => task.id).join(',');
+  router.replace({ pathname: '/services/review-tasks', params: { rigId, taskIds } });
+}
+
+export function openCsvScreen(operation: 'import' | 'export', rigId: string): void {
+  router.navigate({ pathname: `/csv/${operation}`, params: { rigId } });
+}

@@ -1,0 +1,109 @@
+import type { Garage, IdGenerator } from '@/domain/garage';
+import { METER_KINDS, type MeterReading } from '@/domain/meter/meterReading';
+import { type DecreaseCauses, deleteReading, saveReading } from '@/domain/meter/readingChanges';
+import type { ReadingInput } from '@/domain/meter/readingConflicts';
+import type { Photo, ReceiptPhoto } from '@/domain/photo/photo';
+import type { Task } from '@/domain/task/task';
+import { findById, getById, mapRecords, removeRecords, upsertRecord } from '@/utils/records';
+import type { ServiceEntry } from './serviceEntry';
+import { listReceipts } from './serviceRecords';
+import { applyServiceToTask, type NextDueDates } from './taskEffects';
+
+export interface ServiceInput {
+  entry: ServiceEntry;
+  photos: Photo[];
+  nextDueDates: NextDueDates;
+  decreaseCauses?: DecreaseCauses;
+}
+
+function findServiceReading(garage: Garage, serviceId: string): MeterReading | undefined {
+  return garage.meterReadings.find((reading) => reading.serviceId === serviceId);
+}
+
+/** Returns the reading that saving `entry` writes, or `null` if an edit does not affect it. */
+export function getChangedReading(garage: Garage, entry: ServiceEntry): ReadingInput | null {
+  const { id: serviceId, rigId, date, odometer, genHours } = entry;
+  const original = findById(garage.serviceEntries, serviceId);
+  const isUnchanged =
+    original?.date === date &&
+    METER_KINDS.every((meterKind) => original[meterKind] === entry[meterKind]);
+  if (isUnchanged) return null;
+  const id = findServiceReading(garage, serviceId)?.id ?? `${serviceId}-reading`;
+  return { id, rigId, date, odometer, genHours, serviceId };
+}
+
+function replaceReceipts(
+  receiptPhotos: ReceiptPhoto[],
+  { entry, photos }: ServiceInput,
+  createId: IdGenerator,
+): ReceiptPhoto[] {
+  const paths = new Set(photos.map((photo) => photo.fileUri));
+  const storedPaths = new Set(listReceipts(receiptPhotos, entry.id).map((photo) => photo.fileUri));
+  const retainedPhotos = removeRecords(
+    receiptPhotos,
+    (photo) => photo.serviceId === entry.id && !paths.has(photo.fileUri),
+  );
+  const addedPhotos = photos
+    .filter((photo) => !storedPaths.has(photo.fileUri))
+    .map((photo) => ({ ...photo, id: createId(), serviceId: entry.id }));
+  return addedPhotos.length === 0 ? retainedPhotos : [...retainedPhotos, ...addedPhotos];
+}
+
+/** The baseline's values remain: the owner is asked to check them. */
+function detachBaseline(task: Task, serviceId: string): Task {
+  return task.baselineServiceId === serviceId ? { ...task, baselineServiceId: null } : task;
+}
+
+function writeServiceEntry(
+  garage: Garage,
+  input: ServiceInput,
+  original: ServiceEntry | undefined,
+  createId: IdGenerator,
+): Garage {
+  const { entry, nextDueDates, decreaseCauses } = input;
+  const reading = getChangedReading(garage, entry);
+  // The reading is saved first, because a meter replacement rewrites every meter baseline.
+  const result = reading ? saveReading(garage, reading, decreaseCauses) : garage;
+  const change = { service: entry, original, nextDueDates };
+  return {
+    ...result,
+    serviceEntries: upsertRecord(result.serviceEntries, entry),
+    receiptPhotos: replaceReceipts(result.receiptPhotos, input, createId),
+    tasks: mapRecords(result.tasks, (task) =>
+      entry.taskIds.includes(task.id)
+        ? applyServiceToTask(task, change, result)
+        : detachBaseline(task, entry.id),
+    ),
+  };
+}
+
+/** Appends the entry with its reading and receipts, and moves its tasks' baselines forward. */
+export function createServiceEntry(
+  garage: Garage,
+  input: ServiceInput,
+  createId: IdGenerator,
+): Garage {
+  return writeServiceEntry(garage, input, undefined, createId);
+}
+
+/** Updates the entry with its reading and receipts, and the baselines that it set. */
+export function updateServiceEntry(
+  garage: Garage,
+  input: ServiceInput,
+  createId: IdGenerator,
+): Garage {
+  const original = getById(garage.serviceEntries, input.entry.id);
+  return writeServiceEntry(garage, input, original, createId);
+}
+
+/** Deletes the entry with its reading and receipts. No baseline is rolled back. */
+export function deleteServiceEntry(garage: Garage, serviceId: string): Garage {
+  const reading = findServiceReading(garage, serviceId);
+  const result = reading ? deleteReading(garage, reading.id) : garage;
+  return {
+    ...result,
+    serviceEntries: removeRecords(result.serviceEntries, (entry) => entry.id === serviceId),
+    receiptPhotos: removeRecords(result.receiptPhotos, (photo) => photo.serviceId === serviceId),
+    tasks: mapRecords(result.tasks, (task) => detachBaseline(task, serviceId)),
+  };
+}
