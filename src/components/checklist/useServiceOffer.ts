@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+
+import type { ChecklistRun } from '@/domain/checklist/checklist';
+import { selectDueSeasonTasks } from '@/domain/checklist/dueSeasonTasks';
+import type { Rig } from '@/domain/rig/rig';
+import type { RigSystem } from '@/domain/rig/rigSystem';
+import { closeScreen } from '@/hooks/navigation';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useTaskStatuses } from '@/hooks/useTaskStatuses';
+import { formatCount, joinParts } from '@/utils/text';
+
+const SEASONAL_SERVICE_SYSTEM: RigSystem = 'water_plumbing';
+
+/** Returns a function that offers to log `run` as a service, then leaves the run's screen. */
+export function useServiceOffer(run: ChecklistRun, rig: Rig): () => Promise<void> {
+  const requestConfirmation = useConfirmation();
+  const taskStatuses = useTaskStatuses(rig);
+
+  return async function offerService() {
+    const taskIds = selectDueSeasonTasks(taskStatuses).map((task) => task.id);
+    const isAccepted = await requestConfirmation({
+      title: 'Log this as a service?',
+      message: joinParts(
+        [
+          `It goes in the log for ${rig.name}, with any cost and receipts.`,
+          taskIds.length > 0 &&
+            `You can check off ${formatCount(taskIds.length, 'due seasonal task')} there.`,
+        ],
+        ' ',
+      ),
+      confirmLabel: 'Log service',
+      cancelLabel: 'Not now',
+    });
+    if (!isAccepted) return closeScreen();
+    router.replace({
+      pathname: '/services/new',
+      params: {
+        rigId: rig.id,
+        suggestedTaskIds: taskIds.join(','),
+        description: run.name,
+        system: SEASONAL_SERVICE_SYSTEM,
+      },
+    });
+  };
+}
