@@ -7,7 +7,6 @@ import { describeNextReminder } from '@/domain/task/nextReminderText';
 import type { TaskStatus } from '@/domain/task/taskStatus';
 import { describeCadenceStatus, describeIntervals } from '@/domain/task/taskText';
 import { useTextContext } from '@/hooks/useGarage';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useAdapters } from '@/hooks/useServices';
 import { CADENCE_ICONS } from './cadenceIcons';
 
@@ -20,11 +19,7 @@ export function CadenceStatusRow({ cadence, taskStatus }: CadenceStatusRowProps)
   const { task, rig } = taskStatus;
   const { clock } = useAdapters();
   const textContext = useTextContext();
-  const permission = useNotificationPermission();
-  const reminderText =
-    permission === 'denied' || permission === 'undetermined'
-      ? 'No reminder while notifications are off'
-      : describeNextReminder(cadence, taskStatus, clock.getNow(), textContext);
+  const reminderText = describeNextReminder(cadence, taskStatus, clock.getNow(), textContext);
 
   return (
     <ListRow

@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Columns } from '@/components/common/Columns';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import type { Rig } from '@/domain/rig/rig';
 import { hasSeasonCadence, type Task } from '@/domain/task/task';
+import { deleteTask } from '@/domain/task/taskChanges';
+import { describeDeletion } from '@/domain/task/taskDetailText';
 import { useTaskActions } from './useTaskActions';
 
 interface TaskActionButtonsProps {
@@ -13,7 +16,7 @@ interface TaskActionButtonsProps {
 }
 
 export function TaskActionButtons({ task, rig, serviceCount }: TaskActionButtonsProps): ReactNode {
-  const { setArchived, confirmSkip, confirmDeletion } = useTaskActions(task, rig);
+  const { setArchived, confirmSkip } = useTaskActions(task, rig);
 
   return (
     <>
@@ -22,7 +25,6 @@ export function TaskActionButtons({ task, rig, serviceCount }: TaskActionButtons
           label="Skip this season"
           icon="debug-step-over"
           variant="outline"
-          isSmall
           onPress={() => void confirmSkip()}
         />
       )}
@@ -31,15 +33,14 @@ export function TaskActionButtons({ task, rig, serviceCount }: TaskActionButtons
           label={task.archived ? 'Restore' : 'Archive'}
           icon={task.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
           variant="outline"
-          isSmall
           onPress={() => setArchived(!task.archived)}
         />
-        <Button
+        <DeleteButton
           label="Delete"
-          icon="trash-can-outline"
-          variant="danger"
-          isSmall
-          onPress={() => void confirmDeletion(serviceCount)}
+          dialogTitle={`Delete “${task.title}”?`}
+          getDialogMessage={() => describeDeletion(serviceCount)}
+          change={(garage) => deleteTask(garage, task.id)}
+          successMessage="Task deleted"
         />
       </Columns>
     </>

@@ -9,6 +9,7 @@ import { Hint } from '@/components/common/Hint';
 import { Screen, ScreenFooter } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
+import { ReminderBanner } from '@/components/reminder/ReminderBanner';
 import { ServiceRow } from '@/components/service/ServiceRow';
 import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
@@ -63,6 +64,7 @@ export function TaskDetailScreen({ task, rig }: TaskDetailScreenProps): ReactNod
         renderRow={renderRow}
         header={
           <>
+            {!task.archived && <ReminderBanner />}
             <TaskSummary task={task} rig={rig} />
             <TaskActionButtons task={task} rig={rig} serviceCount={entries.length} />
             {entries.length === 0 && <EmptyHistory />}

@@ -1,8 +1,7 @@
 import type { Rig } from '@/domain/rig/rig';
 import type { Task } from '@/domain/task/task';
-import { deleteTask, setTaskArchived, skipSeason } from '@/domain/task/taskChanges';
-import { describeDeletion, describeSkip } from '@/domain/task/taskDetailText';
-import { closeScreen } from '@/hooks/navigation';
+import { setTaskArchived, skipSeason } from '@/domain/task/taskChanges';
+import { describeSkip } from '@/domain/task/taskDetailText';
 import { useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useTextContext } from '@/hooks/useGarage';
@@ -11,7 +10,6 @@ import { useToday } from '@/hooks/useToday';
 interface TaskActions {
   setArchived(isArchived: boolean): void;
   confirmSkip(): Promise<void>;
-  confirmDeletion(serviceCount: number): Promise<void>;
 }
 
 export function useTaskActions(task: Task, rig: Rig): TaskActions {
@@ -34,21 +32,6 @@ export function useTaskActions(task: Task, rig: Rig): TaskActions {
       });
       if (!isConfirmed) return;
       await commitWithToast((garage) => skipSeason(garage, task.id, today), 'Season skipped');
-    },
-
-    async confirmDeletion(serviceCount) {
-      const isConfirmed = await requestConfirmation({
-        title: `Delete “${task.title}”?`,
-        message: describeDeletion(serviceCount),
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      const isDeleted = await commitWithToast(
-        (garage) => deleteTask(garage, task.id),
-        'Task deleted',
-      );
-      if (isDeleted) closeScreen();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { getBaselineWarning } from '@/domain/task/baselineWarning';
@@ -16,6 +16,7 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import type { SaveHandler, SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange } from '@/hooks/useGarage';
 import { useReminderSetup } from '@/hooks/useReminderSetup';
+import { useRevalidation } from '@/hooks/useRevalidation';
 import { useAdapters, useFormatter } from '@/hooks/useServices';
 
 export type TaskForm = UseFormReturn<TaskFormValues, unknown, TaskInput>;
@@ -42,18 +43,7 @@ export function useTaskForm(task: Task, statusContext: StatusContext): TaskFormS
     resolver: zodResolver(schema),
     defaultValues: createTaskFormValues(task, formatter),
   });
-
-  // react-hook-form revalidates only the changed field, but a lead's error depends on its interval.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ isSubmitted }) => {
-          if (isSubmitted) void form.trigger();
-        },
-      }),
-    [form],
-  );
+  useRevalidation(form);
 
   async function confirmBaseline(input: TaskInput): Promise<boolean> {
     const message = getBaselineWarning(task, input, statusContext, formatter);

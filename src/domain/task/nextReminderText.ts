@@ -22,5 +22,5 @@ export function describeNextReminder(
   const lead = cadence.status === 'ok' ? (task.meterLead ?? 0) : 0;
   const unit = getMeterUnit(rig, cadence.meterKind);
   const readingText = formatMeterWithConversion(cadence.dueReading - lead, unit, context);
-  return `Next reminder when a reading reaches ${readingText}`;
+  return `Next reminder at ${readingText}`;
 }

@@ -1,6 +1,8 @@
 import type { Garage } from '@/domain/garage';
 import type { SeasonStartMonths, SeasonYear } from '@/domain/season/season';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
+import { listLinkedTasks } from '@/domain/service/serviceRecords';
+import { joinTaskTitles } from '@/domain/service/serviceText';
 import type { CalendarDate } from '@/utils/calendarDate';
 import {
   findById,
@@ -10,7 +12,6 @@ import {
   updateRecord,
   upsertRecord,
 } from '@/utils/records';
-import { joinParts } from '@/utils/text';
 import { getSeasonDone, getSkippedSeason } from './seasonCadence';
 import { hasSeasonCadence, type Task, taskSchema } from './task';
 
@@ -75,12 +76,7 @@ export function setTaskArchived(garage: Garage, taskId: string, archived: boolea
 
 function unlinkTask(entry: ServiceEntry, taskId: string, tasks: readonly Task[]): ServiceEntry {
   if (!entry.taskIds.includes(taskId)) return entry;
-  const description =
-    entry.description.trim() ||
-    joinParts(
-      entry.taskIds.map((id) => findById(tasks, id)?.title),
-      ', ',
-    );
+  const description = entry.description.trim() || joinTaskTitles(listLinkedTasks(tasks, entry));
   return { ...entry, description, taskIds: entry.taskIds.filter((id) => id !== taskId) };
 }
 

@@ -7,6 +7,7 @@ import {
   getDateStatus,
   getMeterStatus,
   getSeasonStatus,
+  type MeterDueStatus,
   type Status,
   type StatusContext,
 } from './cadenceStatus';
@@ -78,4 +79,12 @@ export function listTaskStatuses(
 
 export function isDue(status: Status): status is 'overdue' | 'due_soon' {
   return status === 'overdue' || status === 'due_soon';
+}
+
+export function findMeterCadence(cadences: readonly CadenceStatus[]): MeterDueStatus | undefined {
+  return cadences.find((cadence) => cadence.kind === 'reading');
+}
+
+export function findFirstDueDate(cadences: readonly CadenceStatus[]): CalendarDate | undefined {
+  return cadences.flatMap((cadence) => (cadence.kind === 'date' ? cadence.dueDate : [])).sort()[0];
 }

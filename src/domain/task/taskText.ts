@@ -23,7 +23,7 @@ import {
   hasSeasonCadence,
   type Task,
 } from './task';
-import { isDue, type TaskStatus } from './taskStatus';
+import { findFirstDueDate, findMeterCadence, isDue, type TaskStatus } from './taskStatus';
 
 export const STATUS_LABELS: Record<Status, string> = {
   overdue: 'Overdue',
@@ -105,11 +105,8 @@ export function describeTaskStatus({ cadences, rig }: TaskStatus, context: TextC
 
 /** Returns "at 49,600 mi or Jan 7, 2028", or an empty string if no due value is known. */
 export function describeDueValues({ cadences, rig }: TaskStatus, context: TextContext): string {
-  const meterCadence = cadences.find((cadence) => cadence.kind === 'reading');
-  const [firstDueDate] = cadences
-    .filter((cadence) => cadence.kind === 'date')
-    .map((cadence) => cadence.dueDate)
-    .sort();
+  const meterCadence = findMeterCadence(cadences);
+  const firstDueDate = findFirstDueDate(cadences);
   return joinParts(
     [
       meterCadence && formatDueReading(meterCadence, rig, context),

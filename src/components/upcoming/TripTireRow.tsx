@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/common/ListRow';
+import type { ColorName } from '@/constants/theme';
+import type { TripTireItem } from '@/domain/trip/tripPlan';
+import { describeTripTire } from '@/domain/trip/tripText';
+import { useTextContext } from '@/hooks/useGarage';
+import { useToday } from '@/hooks/useToday';
+import { toCalendarDate } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
+
+interface TripTireRowProps {
+  item: TripTireItem;
+}
+
+function getStatusColor({ outcome, tireStatus }: TripTireItem): ColorName {
+  if (outcome === 'undetermined') return 'statusNotStarted';
+  const isCritical = tireStatus.isPastAgeLimit || tireStatus.pressureLevel === 'critical';
+  return isCritical ? 'statusOverdue' : 'statusDueSoon';
+}
+
+export function TripTireRow({ item }: TripTireRowProps): ReactNode {
+  const { tire, decidingReading } = item.tireStatus;
+  const textContext = useTextContext();
+  const today = useToday();
+  const readingDateText =
+    decidingReading &&
+    textContext.formatter.formatShortDate(toCalendarDate(decidingReading.date), today);
+
+  return (
+    <ListRow
+      icon="tire"
+      title={tire.position}
+      status={{ text: describeTripTire(item, textContext), color: getStatusColor(item) }}
+      subtitle={joinParts([item.rig.name, readingDateText && `checked ${readingDateText}`])}
+      hasChevron
+      onPress={() => router.navigate(`/tires/${tire.id}`)}
+    />
+  );
+}
