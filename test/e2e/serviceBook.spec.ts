@@ -32,6 +32,10 @@ function extractPages(pdfPath: string): string[] {
     .map((pageText) => pageText.replace(/\s+/g, ' ').trim());
 }
 
+function findPage(pdfPath: string, text: string): string | undefined {
+  return extractPages(pdfPath).find((pageText) => pageText.includes(text));
+}
+
 function countImages(pdfPath: string): number {
   const listing = execFileSync('pdfimages', ['-list', pdfPath], { encoding: 'utf8' });
   return listing.split('\n').filter((line) => line.includes(' image ')).length;
@@ -51,7 +55,7 @@ function expectNumberedPages(pdfPath: string): string {
 /** Prints the book with the margin rule of the Android adapter, and returns the path of the PDF. */
 async function printBook(page: Page, records: Partial<Garage>, format: PaperSize = 'letter') {
   const garage = buildGarage(records);
-  await page.setContent('<h1>Receipt</h1>');
+  await page.setContent('<body style="background: tan"><h1>Photo</h1></body>');
   const base64 = (await page.screenshot({ type: 'jpeg' })).toString('base64');
   const base64ByPath = new Map([...getPhotoPaths(garage)].map((path) => [path, base64]));
   const book = createServiceBook(garage, 'rig-1', DEFAULT_BOOK_OPTIONS, TODAY);
@@ -105,8 +109,20 @@ test('continues an entry that is longer than a page', async ({ page }) => {
   const pdfPath = await printBook(page, { serviceEntries: [buildServiceEntry({ notes, parts })] });
 
   const text = expectNumberedPages(pdfPath);
+  expect(findPage(pdfPath, 'Engine')).toContain('word0');
   expect(text).toContain(notes);
   expect(text.replaceAll(' ', '')).toContain(parts);
+});
+
+test('keeps a heading, its entry and the first of many receipts on one page', async ({ page }) => {
+  const receiptPhotos = Array.from({ length: 5 }, (_, index) =>
+    buildReceiptPhoto({ id: `photo-${index}` }),
+  );
+
+  const pdfPath = await printBook(page, { serviceEntries: [buildServiceEntry()], receiptPhotos });
+
+  expect(findPage(pdfPath, 'Engine')).toMatch(/Oil and filter.*Receipt for Jun 15, 2026/);
+  expect(countImages(pdfPath)).toBe(5);
 });
 
 for (const paperSize of ['letter', 'a4'] as const) {

@@ -29,7 +29,11 @@ export function ContentOptions({
         <SwitchRow
           label="Costs"
           icon="cash-multiple"
-          hint="Each entry’s cost, and the totals"
+          hint={
+            options.includesCosts
+              ? 'Each entry’s cost, and the totals'
+              : 'Also hides prices like $40 in your notes'
+          }
           value={options.includesCosts}
           onChange={(includesCosts) => onChange({ includesCosts })}
         />

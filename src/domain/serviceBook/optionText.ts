@@ -4,7 +4,7 @@ import { getReceiptLayout, type ReceiptLayout } from './receiptLayout';
 
 const SIZE_DESCRIPTIONS: Record<ReceiptLayout['size'], string> = {
   large: 'large enough to read',
-  medium: 'at about a quarter page each',
+  medium: 'at a reduced size',
   thumbnail: 'as thumbnails. Pick fewer dates to print them larger.',
 };
 

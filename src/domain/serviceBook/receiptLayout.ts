@@ -1,5 +1,6 @@
 export interface ReceiptLayout {
   size: 'large' | 'medium' | 'thumbnail';
+  columnCount: number;
   /** In pixels. */
   maxLongEdge: number;
 }
@@ -10,10 +11,12 @@ const MAX_DETAILED_THUMBNAIL_COUNT = 300;
 
 /** Returns the printed size and the resolution of each receipt in a book of `receiptCount`. */
 export function getReceiptLayout(receiptCount: number): ReceiptLayout {
-  if (receiptCount <= MAX_LARGE_COUNT) return { size: 'large', maxLongEdge: 1600 };
-  if (receiptCount <= MAX_MEDIUM_COUNT) return { size: 'medium', maxLongEdge: 1000 };
+  if (receiptCount <= MAX_LARGE_COUNT) return { size: 'large', columnCount: 2, maxLongEdge: 1600 };
+  if (receiptCount <= MAX_MEDIUM_COUNT)
+    return { size: 'medium', columnCount: 2, maxLongEdge: 1000 };
   return {
     size: 'thumbnail',
+    columnCount: 5,
     maxLongEdge: receiptCount <= MAX_DETAILED_THUMBNAIL_COUNT ? 400 : 200,
   };
 }

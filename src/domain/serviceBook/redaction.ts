@@ -11,6 +11,10 @@ const MIN_VIN_LENGTH = 5;
 const SHORT_VIN_LENGTH = 8;
 
 const AMOUNT = String.raw`\d+(?:[.,]\d+|[ '’\u00a0\u202f]\d{3}\b)*`;
+const LABELED_AMOUNT = new RegExp(
+  String.raw`\b((?:cost|price|paid|total|labou?r|tax): ?)${AMOUNT}`,
+  'gi',
+);
 const TWO_DECIMAL_NUMBER = /\d[\d.,]*[.,]\d\d\b/g;
 
 function transformEntryText(entry: ServiceEntry, transform: TextTransform): ServiceEntry {
@@ -66,7 +70,7 @@ function redactEntryCost(entry: ServiceEntry): ServiceEntry {
 
 /**
  * Sets every cost to 0. In free text, replaces each amount that has a currency ("$12.99",
- * "40 EUR") and each repetition of the entry's own cost ("paid 86.40").
+ * "40 EUR") or a label ("Labor: 80"), and each repetition of the entry's own cost ("paid 86.40").
  */
 export function redactCosts(records: GarageRecords): GarageRecords {
   const codes = [...new Set(records.serviceEntries.map((entry) => entry.currency))];
@@ -75,6 +79,8 @@ export function redactCosts(records: GarageRecords): GarageRecords {
   const currencyLast = String.raw`${AMOUNT} ?(?:[$€£¥]|(?:${names})\b)(?! ?\d)`;
   const pattern = new RegExp(`${currencyFirst}|${currencyLast}`, 'gi');
 
-  const result = transformPrintedText(records, (text) => text.replace(pattern, REDACTED_TEXT));
+  const result = transformPrintedText(records, (text) =>
+    text.replace(pattern, REDACTED_TEXT).replace(LABELED_AMOUNT, `$1${REDACTED_TEXT}`),
+  );
   return { ...result, serviceEntries: result.serviceEntries.map(redactEntryCost) };
 }

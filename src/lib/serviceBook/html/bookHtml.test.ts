@@ -149,7 +149,7 @@ it('lists the finished checklist runs in the range by local date', () => {
   ];
 
   expect(renderText({ checklistRuns }, YEAR_2025)).toMatch(
-    /Finished on Winterize Dec 31, 2025 \(0 of 1 steps\) $/,
+    /Finished on Winterize Dec 31, 2025 \(0 of 1 steps\) Service history/,
   );
 });
 
@@ -157,7 +157,7 @@ it('lists only the tires that are on the rig', () => {
   const tires = [buildTire(), buildTire({ id: 'tire-2', position: 'Spare', removed: true })];
 
   expect(renderText({ tires })).toMatch(
-    /Target Front left 1221 Made week 12 of 2021 5.2 years 80 psi $/,
+    /Target Front left 1221 Made week 12 of 2021 5.2 years 80 psi Service history/,
   );
 });
 

@@ -12,10 +12,10 @@ export function renderBookHtml(book: ServiceBook, context: RenderContext): strin
   const sections = [
     renderRigHeader(book, context),
     renderLastDone(book, context),
-    renderHistory(book, context),
     renderTires(book, context),
     renderChecklistRuns(book, context),
     renderTotals(book, context),
+    renderHistory(book, context),
   ];
   return html`<!doctype html>
     <html lang="en">

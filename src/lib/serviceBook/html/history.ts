@@ -11,11 +11,14 @@ import type { ServiceBook } from '@/domain/serviceBook/serviceBook';
 import type { TextContext } from '@/domain/textContext';
 import { groupRecords } from '@/utils/records';
 import { formatCount, joinParts } from '@/utils/text';
+import { renderBlocks, renderSectionTitle } from './blocks';
 import { type Content, html, type Markup } from './markup';
-import { renderReceipts } from './receipts';
+import { renderReceiptRows } from './receipts';
 import type { RenderContext } from './renderContext';
-import { renderSectionTitle, renderWithHeading } from './table';
 import { formatSubtotal } from './totals';
+
+/** A longer description is a paragraph, which is hard to read in bold. */
+const MAX_BOLD_DESCRIPTION_LENGTH = 160;
 
 /** Returns "Done by the owner · Odometer 44,600 mi · Generator 312 h". */
 function describeEntry(entry: ServiceEntry, rig: Rig, context: TextContext): string {
@@ -36,36 +39,47 @@ function renderField(label: string, text: string): Content {
   );
 }
 
-function renderEntry(
+function renderEntryBody(
   entry: ServiceEntry,
-  receipts: ReceiptPhoto[] | undefined,
   { rig, taskTitles }: ServiceBook,
-  context: RenderContext,
+  context: TextContext,
 ): Markup {
-  const dateText = context.formatter.formatDate(entry.date);
+  const { description } = entry;
+  const isBold = description.length <= MAX_BOLD_DESCRIPTION_LENGTH;
   const titles = entry.taskIds.flatMap((taskId) => taskTitles.get(taskId) ?? []);
-  const hasUnmentionedTask = titles.some((title) => !entry.description.includes(title));
+  const hasUnmentionedTask = titles.some((title) => !description.includes(title));
 
-  return html`<article class="unbroken">
+  return html`<div class="entry-body">
+    ${entry.costCents > 0 && html`<b class="entry-cost">${formatCost(entry, context)}</b>`}
+    <p><span class="multiline ${isBold && 'bold'}">${description}</span></p>
+    <p class="secondary">${describeEntry(entry, rig, context)}</p>
+    ${hasUnmentionedTask && renderField('Tasks', titles.join(', '))}
+    ${renderField('Parts', entry.parts)} ${renderField('Notes', entry.notes)}
+  </div>`;
+}
+
+/** Returns the entry with its first row of receipts as one block, then one block per further row. */
+function renderEntryBlocks(
+  entry: ServiceEntry,
+  receipts: ReceiptPhoto[],
+  book: ServiceBook,
+  context: RenderContext,
+): Content[] {
+  const dateText = context.formatter.formatDate(entry.date);
+  const { columnCount } = getReceiptLayout(book.receipts.length);
+  const [firstRow, ...otherRows] = renderReceiptRows(receipts, dateText, columnCount, context);
+  const article = html`<article>
     <p class="entry-date">${dateText}</p>
-    <div class="entry-body">
-      ${entry.costCents > 0 && html`<b class="entry-cost">${formatCost(entry, context)}</b>`}
-      <p><b class="multiline">${entry.description}</b></p>
-      <p class="secondary">${describeEntry(entry, rig, context)}</p>
-      ${hasUnmentionedTask && renderField('Tasks', titles.join(', '))}
-      ${renderField('Parts', entry.parts)} ${renderField('Notes', entry.notes)}
-      ${receipts && renderReceipts(receipts, dateText, context)}
-    </div>
+    ${renderEntryBody(entry, book, context)}
   </article>`;
+  return [[article, firstRow], ...otherRows];
 }
 
 /** Renders every entry in full, grouped by system. */
-export function renderHistory(book: ServiceBook, context: RenderContext): Markup {
+export function renderHistory(book: ServiceBook, context: RenderContext): Content {
   const title = renderSectionTitle('Service history', describeRange(book.range, context.formatter));
   if (book.entries.length === 0) {
-    return renderWithHeading(title, [
-      html`<p class="empty">No service entries in this period.</p>`,
-    ]);
+    return renderBlocks(title, [html`<p class="empty">No service entries in this period.</p>`]);
   }
 
   const receiptsByEntry = groupRecords(book.receipts, (receipt) => receipt.serviceId);
@@ -76,12 +90,14 @@ export function renderHistory(book: ServiceBook, context: RenderContext): Markup
         formatCount(entries.length, 'entry', 'entries'),
         formatSubtotal(entries, context),
       ]);
-      return renderWithHeading(
+      return renderBlocks(
         [
           index === 0 && title,
           html`<h3>${RIG_SYSTEM_LABELS[system]} <small>${summary}</small></h3>`,
         ],
-        entries.map((entry) => renderEntry(entry, receiptsByEntry.get(entry.id), book, context)),
+        entries.flatMap((entry) =>
+          renderEntryBlocks(entry, receiptsByEntry.get(entry.id) ?? [], book, context),
+        ),
       );
     });
   return html`<section class="${getReceiptLayout(book.receipts.length).size}-receipts">

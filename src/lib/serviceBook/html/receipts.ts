@@ -1,25 +1,34 @@
 import type { ReceiptPhoto } from '@/domain/photo/photo';
 import { formatCount } from '@/utils/text';
-import { type Content, html, renderInlineJpeg } from './markup';
+import { html, type Markup, renderInlineJpeg } from './markup';
 import type { RenderContext } from './renderContext';
 
-/** The captions repeat `dateText`, because a receipt can fall on the page after its entry. */
-export function renderReceipts(
+/** The caption repeats `dateText`, because a later row can fall on the page after its entry. */
+function renderFigure(base64: string, dateText: string): Markup {
+  return html`<figure>
+    ${renderInlineJpeg(base64)}
+    <figcaption>Receipt for ${dateText}</figcaption>
+  </figure>`;
+}
+
+/** Returns rows of `columnCount` receipts, and a note if any of `receipts` has no image. */
+export function renderReceiptRows(
   receipts: ReceiptPhoto[],
   dateText: string,
+  columnCount: number,
   { base64ByPath }: RenderContext,
-): Content {
+): Markup[] {
   const figures = receipts
     .flatMap((receipt) => base64ByPath.get(receipt.fileUri) ?? [])
-    .map(
-      (base64) =>
-        html`<figure>
-          ${renderInlineJpeg(base64)}
-          <figcaption>Receipt for ${dateText}</figcaption>
-        </figure>`,
-    );
-  const omittedCount = receipts.length - figures.length;
-  const omissionText = `${formatCount(omittedCount, 'receipt photo')} could not be included.`;
+    .map((base64) => renderFigure(base64, dateText));
 
-  return [omittedCount > 0 && html`<p class="secondary">${omissionText}</p>`, figures];
+  const rows: Markup[] = [];
+  for (let index = 0; index < figures.length; index += columnCount) {
+    rows.push(html`<div class="receipts">${figures.slice(index, index + columnCount)}</div>`);
+  }
+  if (figures.length < receipts.length) {
+    const countText = formatCount(receipts.length - figures.length, 'receipt photo');
+    rows.push(html`<p class="omission secondary">${countText} could not be included.</p>`);
+  }
+  return rows;
 }

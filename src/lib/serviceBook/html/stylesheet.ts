@@ -10,6 +10,7 @@ html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-
 body { color: ${primaryText}; font: 10pt/1.4 'Helvetica Neue', Roboto, Arial, sans-serif; overflow-wrap: break-word; }
 
 .unbroken { break-inside: avoid; }
+.bold { font-weight: bold; }
 .multiline { white-space: pre-wrap; }
 .secondary { color: ${secondaryText}; }
 .label { color: ${secondaryText}; font-size: 8pt; font-weight: bold; letter-spacing: 0.04em; text-transform: uppercase; }
@@ -33,7 +34,7 @@ h3 { margin-top: 10pt; padding: 5pt 8pt; border-radius: 4pt; background: ${scree
 small { margin-left: 12pt; color: ${secondaryText}; font-size: 9pt; font-weight: normal; text-align: right; }
 
 .row { display: flow-root; border-bottom: 0.5pt solid ${border}; }
-.cell { float: left; padding: 4pt 8pt 4pt 0; }
+.cell { float: left; padding: 3pt 8pt 3pt 0; }
 .numeric { padding-right: 0; text-align: right; }
 .total { font-size: 11.5pt; font-weight: bold; }
 .run-date { display: inline-block; min-width: 25%; padding-right: 10pt; }
@@ -44,13 +45,16 @@ h3 + article { border-top: 0; }
 .entry-body { margin-left: 82pt; }
 .entry-cost { float: right; margin-left: 16pt; }
 
-figure { display: inline-block; padding: 6pt 6pt 0 0; vertical-align: top; break-inside: avoid; }
+.receipts, .omission { padding: 0 0 7pt 90pt; }
+figure { display: inline-block; max-width: 50%; padding-right: 6pt; vertical-align: top; }
 figure img { display: block; max-width: 100%; border: 0.5pt solid ${border}; }
 figcaption { padding-top: 2pt; color: ${secondaryText}; font-size: 8pt; }
-.large-receipts img { max-height: 420pt; }
-.medium-receipts figure { max-width: 50%; }
-.medium-receipts img { max-height: 250pt; }
-.thumbnail-receipts figure { max-width: 25%; }
+.large-receipts .receipts { padding-left: 8pt; }
+.large-receipts figure:only-child { max-width: 80%; margin-left: 82pt; }
+.large-receipts img { max-height: 318pt; }
+.large-receipts figure:only-child img { max-height: 370pt; }
+.medium-receipts img { max-height: 220pt; }
+.thumbnail-receipts figure { max-width: 20%; }
 .thumbnail-receipts img { max-height: 84pt; }
 .thumbnail-receipts figcaption { display: none; }
 `;

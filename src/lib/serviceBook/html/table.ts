@@ -1,6 +1,10 @@
+import { renderBlocks, renderSectionTitle } from './blocks';
 import { type Content, html, type Markup } from './markup';
 
-export interface Column {
+/** A table with at most this many rows stays on one page, under its column labels. */
+const MAX_UNBROKEN_ROW_COUNT = 10;
+
+interface Column {
   label: string;
   widthPercent: number;
   isNumeric?: boolean;
@@ -8,30 +12,21 @@ export interface Column {
 
 interface Table {
   title: string;
-  note?: string;
+  note: string;
   columns: Column[];
   rows: Content[][];
   totalRows?: Content[][];
 }
 
-/** Keeps `heading` on the page of the first of `blocks`. WebKit ignores `break-after: avoid`. */
-export function renderWithHeading(
-  heading: Content,
-  [firstBlock, ...otherBlocks]: Markup[],
-): Markup {
-  return html`<div class="unbroken">${heading}${firstBlock}</div>
-    ${otherBlocks}`;
+function renderCell({ widthPercent, isNumeric }: Column, content: Content): Markup {
+  const className = isNumeric ? 'cell numeric' : 'cell';
+  return html`<div class="${className}" style="width: ${widthPercent}%">${content}</div>`;
 }
 
-/** Each row is a block of its own, because WebKit can break a page inside a `tr`. */
-function renderRow(columns: Column[], cells: Content[], className = ''): Markup {
-  const renderedCells = columns.map(
-    ({ widthPercent, isNumeric }, index) =>
-      html`<div class="cell ${isNumeric && 'numeric'}" style="width: ${widthPercent}%">
-        ${cells[index]}
-      </div>`,
-  );
-  return html`<div class="row unbroken ${className}">${renderedCells}</div>`;
+/** A row is a `div`, because WebKit can break a page inside a `tr`. */
+function renderRow(columns: Column[], values: Content[], className = ''): Markup {
+  const cells = columns.map((column, index) => renderCell(column, values[index]));
+  return html`<div class="row ${className}">${cells}</div>`;
 }
 
 /** Renders a titled table, or nothing if it has no rows. */
@@ -39,12 +34,9 @@ export function renderTable({ title, note, columns, rows, totalRows = [] }: Tabl
   if (rows.length === 0) return null;
   const labels = columns.map((column) => column.label);
   const heading = [renderSectionTitle(title, note), renderRow(columns, labels, 'label')];
-  return renderWithHeading(heading, [
-    ...rows.map((cells) => renderRow(columns, cells)),
-    ...totalRows.map((cells) => renderRow(columns, cells, 'total')),
-  ]);
-}
-
-export function renderSectionTitle(title: string, note?: string): Markup {
-  return html`<h2>${title} <small>${note}</small></h2>`;
+  const body = [
+    ...rows.map((values) => renderRow(columns, values)),
+    ...totalRows.map((values) => renderRow(columns, values, 'total')),
+  ];
+  return renderBlocks(heading, rows.length <= MAX_UNBROKEN_ROW_COUNT ? [body] : body);
 }

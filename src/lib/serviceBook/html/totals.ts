@@ -1,5 +1,5 @@
 import { formatTotals, sortHomeCurrencyFirst } from '@/domain/cost/costText';
-import { type CurrencyTotal, sumCostsByCurrency } from '@/domain/cost/costTotals';
+import { sumCostsByCurrency } from '@/domain/cost/costTotals';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { groupEntriesByYear } from '@/domain/service/serviceLog';
 import { describeRange } from '@/domain/serviceBook/dateRange';
