@@ -24,11 +24,6 @@ export function LogList({ log, rig }: LogListProps): ReactNode {
     [rig],
   );
 
-  function clearFilters(): void {
-    log.setQuery('');
-    log.setFilter({ system: null, year: null });
-  }
-
   return (
     <GroupedList
       sections={log.sections}
@@ -42,7 +37,7 @@ export function LogList({ log, rig }: LogListProps): ReactNode {
             title="No services match"
             message="Try other words, another system or another year."
           >
-            <Button label="Show all services" variant="outline" onPress={clearFilters} />
+            <Button label="Show all services" variant="outline" onPress={log.showAllEntries} />
           </EmptyState>
         )
       }

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card, CardContent } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
 import { DetailRow } from '@/components/common/DetailRow';
 import { Figure } from '@/components/common/Figure';
 import { Pill } from '@/components/common/Pill';
-import { WrapRow } from '@/components/common/WrapRow';
 import { RIG_SYSTEM_ICONS } from '@/constants/icons';
 import { formatMeterWithConversion, getMeterLabel, getMeterUnit } from '@/domain/meter/meterText';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
@@ -35,19 +35,15 @@ export function ServiceDetailCard({ entry, rig }: ServiceDetailCardProps): React
         <AppText role="heading" variant="title" selectable>
           {getServiceTitle(entry)}
         </AppText>
-        <WrapRow>
-          <Pill
-            icon="calendar"
-            color="accent"
-            label={textContext.formatter.formatDate(entry.date)}
-          />
-          <Pill
-            icon={RIG_SYSTEM_ICONS[entry.system]}
-            color="secondaryText"
-            label={RIG_SYSTEM_LABELS[entry.system]}
-          />
-        </WrapRow>
-        {entry.costCents > 0 && <Figure label="Cost" value={formatCost(entry, textContext)} />}
+        <Pill
+          icon={RIG_SYSTEM_ICONS[entry.system]}
+          color="accent"
+          label={RIG_SYSTEM_LABELS[entry.system]}
+        />
+        <Columns>
+          <Figure label="Date" value={textContext.formatter.formatDate(entry.date)} />
+          {entry.costCents > 0 && <Figure label="Cost" value={formatCost(entry, textContext)} />}
+        </Columns>
       </CardContent>
       {meterRows}
       <DetailRow label="Done by" value={describeDoneBy(entry)} />

@@ -22,17 +22,17 @@ export interface ServiceLog {
   setFilter: (filter: LogFilter) => void;
   query: string;
   setQuery: (query: string) => void;
-}
-
-/** The route's parameters hold the filter, so a link also applies it to a mounted tab. */
-function setFilter({ system, year }: LogFilter): void {
-  router.setParams({ system: system ?? '', year: year ?? '' });
+  showAllEntries: () => void;
 }
 
 export function useServiceLog(rigId: string): ServiceLog {
   const { serviceEntries, tasks } = useGarage('serviceEntries', 'tasks');
-  const { system, year } = logParamsSchema.parse(useLocalSearchParams());
-  const [query, setQuery] = useState('');
+  // The route's parameters hold the filter, so a link also applies it to a mounted tab.
+  const filter = logParamsSchema.parse(useLocalSearchParams());
+  const { system, year } = filter;
+  // A link to another filter drops the query, which would hide entries that the link refers to.
+  const [search, setSearch] = useState({ ...filter, query: '' });
+  const query = search.system === system && search.year === year ? search.query : '';
   const deferredQuery = useDeferredValue(query.trim());
   const isSearching = deferredQuery !== '';
 
@@ -51,5 +51,18 @@ export function useServiceLog(rigId: string): ServiceLog {
     return [...groups].map(([groupYear, items]) => ({ title: String(groupYear), items }));
   }, [entries, searchIndex, deferredQuery, system, year]);
 
-  return { sections, years, filter: { system, year }, setFilter, query, setQuery };
+  function applyFilter(nextFilter: LogFilter, nextQuery: string): void {
+    setSearch({ ...nextFilter, query: nextQuery });
+    router.setParams({ system: nextFilter.system ?? '', year: nextFilter.year ?? '' });
+  }
+
+  return {
+    sections,
+    years,
+    filter,
+    setFilter: (nextFilter) => applyFilter(nextFilter, query),
+    query,
+    setQuery: (nextQuery) => setSearch({ ...filter, query: nextQuery }),
+    showAllEntries: () => applyFilter({ system: null, year: null }, ''),
+  };
 }

@@ -62,17 +62,20 @@ function writeServiceEntry(
 ): Garage {
   const { entry, nextDueDates, decreaseCauses } = input;
   const reading = getChangedReading(garage, entry);
-  // The reading is saved first, because a meter replacement rewrites every meter baseline.
-  const result = reading ? saveReading(garage, reading, decreaseCauses) : garage;
+  const isLinked = (task: Task): boolean => entry.taskIds.includes(task.id);
+  // saveReading rewrites baselines, so it runs after the unlinking and before the linked tasks' reset.
+  const tasks = mapRecords(garage.tasks, (task) =>
+    isLinked(task) ? task : detachBaseline(task, entry.id),
+  );
+  let result = { ...garage, tasks };
+  if (reading) result = saveReading(result, reading, decreaseCauses);
   const change = { service: entry, original, nextDueDates };
   return {
     ...result,
     serviceEntries: upsertRecord(result.serviceEntries, entry),
     receiptPhotos: replaceReceipts(result.receiptPhotos, input, createId),
     tasks: mapRecords(result.tasks, (task) =>
-      entry.taskIds.includes(task.id)
-        ? applyServiceToTask(task, change, result)
-        : detachBaseline(task, entry.id),
+      isLinked(task) ? applyServiceToTask(task, change, result) : task,
     ),
   };
 }
