@@ -105,7 +105,7 @@ it('shares the book and reports a missing photo', async () => {
 it('links to the hand-over screen', async () => {
   const app = await renderScreen();
 
-  await pressButton(/^Hand over the records/);
+  await pressButton(/^Hand over to a buyer/);
 
   expect(app.getPathname()).toBe('/rigs/rig-1/hand-over');
 });

@@ -58,8 +58,8 @@ export function ServiceBookScreen({ rig }: ServiceBookScreenProps): ReactNode {
         <Section title="Selling this rig?">
           <Card>
             <ListRow
-              icon="handshake-outline"
-              title="Hand over the records"
+              icon="key-chain-variant"
+              title="Hand over to a buyer"
               subtitle="A file that adds this rig, its tasks and its history to the buyer’s Chockbook"
               hasChevron
               onPress={() => router.navigate(`/rigs/${rig.id}/hand-over`)}

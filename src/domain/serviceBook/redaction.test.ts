@@ -13,6 +13,7 @@ it.each([
   ['USD 40 or 45 usd or 50 dollars', '[left out] or [left out] or [left out]'],
   ['WIX 51372 $9.50', 'WIX 51372 [left out]'],
   ['Labor: 80, Tax: 6.40', 'Labor: [left out], Tax: [left out]'],
+  ['Subtotal (USD): 80', 'Subtotal (USD): [left out]'],
   ['Paid 1,286.40 by card', 'Paid [left out] by card'],
 ])('redacts the amounts in "%s"', (notes, expectedNotes) => {
   expect(redactCosts(buildGarageWithNotes(notes)).serviceEntries[0]?.notes).toBe(expectedNotes);

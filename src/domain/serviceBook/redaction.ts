@@ -11,10 +11,9 @@ const MIN_VIN_LENGTH = 5;
 const SHORT_VIN_LENGTH = 8;
 
 const AMOUNT = String.raw`\d+(?:[.,]\d+|[ '’\u00a0\u202f]\d{3}\b)*`;
-const LABELED_AMOUNT = new RegExp(
-  String.raw`\b((?:cost|price|paid|total|labou?r|tax): ?)${AMOUNT}`,
-  'gi',
-);
+const AMOUNT_LABEL = String.raw`\b(?:amount|cost|discount|fee|labou?r|paid|price|(?:sub)?total|tax)(?:e?s)?`;
+/** The CSV import also writes unused columns to the notes in this form: "Labor (USD): 80". */
+const LABELED_AMOUNT = new RegExp(String.raw`(${AMOUNT_LABEL}(?: \(.{1,3}\))?: ?)${AMOUNT}`, 'gi');
 const TWO_DECIMAL_NUMBER = /\d[\d.,]*[.,]\d\d\b/g;
 
 function transformEntryText(entry: ServiceEntry, transform: TextTransform): ServiceEntry {
