@@ -11,7 +11,11 @@ const MIN_VIN_LENGTH = 5;
 const SHORT_VIN_LENGTH = 8;
 
 const AMOUNT = String.raw`\d+(?:[.,]\d+|[ '’\u00a0\u202f]\d{3}\b)*`;
-const AMOUNT_LABEL = String.raw`\b(?:amount|cost|discount|fee|labou?r|paid|price|(?:sub)?total|tax)(?:e?s)?`;
+const AMOUNT_WORDS = [
+  'amount|balance|budget|charge|cost|discount|estimate|fee|paid|price|subtotal|total',
+  'gst|labor|labour|material|shipping|supplies|tax|vat',
+].join('|');
+const AMOUNT_LABEL = String.raw`\b(?:(?:${AMOUNT_WORDS})(?:e?s)?|parts)`;
 /** The CSV import also writes unused columns to the notes in this form: "Labor (USD): 80". */
 const LABELED_AMOUNT = new RegExp(String.raw`(${AMOUNT_LABEL}(?: \(.{1,3}\))?: ?)${AMOUNT}`, 'gi');
 const TWO_DECIMAL_NUMBER = /\d[\d.,]*[.,]\d\d\b/g;
