@@ -11,13 +11,9 @@ const MIN_VIN_LENGTH = 5;
 const SHORT_VIN_LENGTH = 8;
 
 const AMOUNT = String.raw`\d+(?:[.,]\d+|[ '’\u00a0\u202f]\d{3}\b)*`;
-const AMOUNT_WORDS = [
-  'amount|balance|budget|charge|cost|discount|estimate|fee|paid|price|subtotal|total',
-  'gst|labor|labour|material|shipping|supplies|tax|vat',
-].join('|');
-const AMOUNT_LABEL = String.raw`\b(?:(?:${AMOUNT_WORDS})(?:e?s)?|parts)`;
-/** The CSV import also writes unused columns to the notes in this form: "Labor (USD): 80". */
-const LABELED_AMOUNT = new RegExp(String.raw`(${AMOUNT_LABEL}(?: \(.{1,3}\))?: ?)${AMOUNT}`, 'gi');
+const LABELED_AMOUNT = new RegExp(`((?:cost|labou?r|paid|price|tax|total): ?)${AMOUNT}`, 'gi');
+/** The CSV import keeps each cost component as such a line, under an arbitrary header. */
+const LABELED_NUMBER_LINE = new RegExp(`^(.+: )-?${AMOUNT} *$`, 'gm');
 const TWO_DECIMAL_NUMBER = /\d[\d.,]*[.,]\d\d\b/g;
 
 function transformEntryText(entry: ServiceEntry, transform: TextTransform): ServiceEntry {
@@ -67,7 +63,9 @@ function redactEntryCost(entry: ServiceEntry): ServiceEntry {
   const redactMatch = (match: string): string =>
     Number(match.replace(/\D/g, '')) === entry.costCents ? REDACTED_TEXT : match;
   return transformEntryText({ ...entry, costCents: 0 }, (text) =>
-    text.replace(TWO_DECIMAL_NUMBER, redactMatch),
+    text
+      .replace(TWO_DECIMAL_NUMBER, redactMatch)
+      .replace(LABELED_NUMBER_LINE, `$1${REDACTED_TEXT}`),
   );
 }
 
