@@ -14,7 +14,7 @@ interface AmountsProps {
   align?: 'right';
 }
 
-/** One line per currency. An amount that is too wide shrinks, because a wrapped number misleads. */
+/** One line per currency. */
 export function Amounts({
   totals,
   variant,
@@ -23,13 +23,7 @@ export function Amounts({
 }: AmountsProps): ReactNode {
   const textContext = useTextContext();
   return formatTotals(totals, textContext).map((amount, index) => (
-    <AppText
-      key={amount}
-      variant={index === 0 ? variant : secondaryVariant}
-      align={align}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
+    <AppText key={amount} variant={index === 0 ? variant : secondaryVariant} align={align}>
       {amount}
     </AppText>
   ));

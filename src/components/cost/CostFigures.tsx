@@ -14,6 +14,9 @@ import { useTextContext } from '@/hooks/useGarage';
 import { Amounts } from './Amounts';
 import type { CostSummary } from './useCostSummary';
 
+const REGULAR_VARIANTS = { variant: 'figure', secondaryVariant: 'bodyStrong' } as const;
+const COMPACT_VARIANTS = { variant: 'title', secondaryVariant: 'detailStrong' } as const;
+
 interface CostFiguresProps {
   summary: CostSummary;
 }
@@ -22,7 +25,7 @@ interface CostFiguresProps {
 export function CostFigures({ summary }: CostFiguresProps): ReactNode {
   const { allTimeTotals, yearBars, year, selectYear } = summary;
   const textContext = useTextContext();
-  const variant = useCompactLayout() ? 'title' : 'figure';
+  const variants = useCompactLayout() ? COMPACT_VARIANTS : REGULAR_VARIANTS;
   const selectedTotals = yearBars.find((bar) => bar.key === year)?.totals ?? allTimeTotals;
   const yearOptions: Option<number | null>[] = [
     { value: null, label: 'All years' },
@@ -48,7 +51,7 @@ export function CostFigures({ summary }: CostFiguresProps): ReactNode {
               </AppText>
               <Icon name="menu-down" color="accent" size={18} />
             </View>
-            <Amounts totals={selectedTotals} variant={variant} secondaryVariant="bodyStrong" />
+            <Amounts totals={selectedTotals} {...variants} />
           </Touchable>
         )}
       />
@@ -60,7 +63,7 @@ export function CostFigures({ summary }: CostFiguresProps): ReactNode {
           style={styles.figure}
         >
           <Hint>All time</Hint>
-          <Amounts totals={allTimeTotals} variant={variant} secondaryVariant="bodyStrong" />
+          <Amounts totals={allTimeTotals} {...variants} />
         </View>
       )}
     </View>

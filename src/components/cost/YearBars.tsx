@@ -12,6 +12,7 @@ import { useAdapters } from '@/hooks/useServices';
 const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 64;
+const MIN_COLUMN_WIDTH = 52;
 
 interface YearBarsProps {
   bars: CostBar<number>[];
@@ -24,7 +25,7 @@ interface YearBarsProps {
 export function YearBars({ bars, selectedYear, onSelect }: YearBarsProps): ReactNode {
   const textContext = useTextContext();
   const { playHaptic } = useAdapters();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [contentWidth, setContentWidth] = useState(0);
   const selectedIndex = bars.findIndex((bar) => bar.key === selectedYear);
@@ -46,6 +47,7 @@ export function YearBars({ bars, selectedYear, onSelect }: YearBarsProps): React
     <ScrollView
       ref={scrollRef}
       horizontal
+      persistentScrollbar
       onContentSizeChange={(width) => setContentWidth(width)}
       contentContainerStyle={styles.scrollContent}
     >
@@ -57,7 +59,7 @@ export function YearBars({ bars, selectedYear, onSelect }: YearBarsProps): React
             aria-label={describeTotals(String(year), totals, textContext)}
             aria-checked={year === selectedYear}
             onPress={() => selectYear(year)}
-            style={styles.column}
+            style={styles.column(fontScale)}
           >
             <View style={styles.bar(fraction, selectedYear === null || year === selectedYear)} />
             <AppText
@@ -81,13 +83,14 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.sm,
     paddingVertical: theme.spacing.md,
   },
-  column: {
+  column: (fontScale: number) => ({
+    width: MIN_COLUMN_WIDTH * fontScale,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: theme.spacing.xs,
     paddingHorizontal: theme.spacing.xs,
-  },
+  }),
   bar: (fraction: number, isSelected: boolean) => ({
     width: '100%',
     maxWidth: MAX_BAR_WIDTH,

@@ -5,9 +5,9 @@ import { useUnistyles } from 'react-native-unistyles';
 import type { PressureChartData } from '@/domain/tire/pressureChart';
 import { PRESSURE_COLORS } from './pressureColors';
 
-const POINT_RADII = { sparse: 4, dense: 1.5 };
+const POINT_RADII = { sparse: 4, dense: 2 };
 const MAX_SPARSE_POINT_COUNT = 24;
-const STROKE_WIDTH = 2;
+const STROKE_WIDTH = 1.5;
 const TARGET_DASH_PATTERN = [5, 4];
 
 interface PressurePlotProps {

@@ -35,7 +35,7 @@ export function ReplaceTireScreen({ oldTire, rig }: ReplaceTireScreenProps): Rea
       rig={rig}
       sourceTire={oldTire}
       defaultValues={getNewTireFormValues(oldTire.position, oldTire, textContext)}
-      summary={<Hint align="center">The old tire and its readings stay under Removed.</Hint>}
+      summary={<Hint align="center">The old tire stays under Removed.</Hint>}
       onSave={saveReplacement}
     />
   );

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Columns } from '@/components/common/Columns';
 import { GroupedList } from '@/components/common/GroupedList';
 import { IconButton } from '@/components/common/IconButton';
-import { Screen, ScreenFooter } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { listTireReadings } from '@/domain/tire/pressureHistory';
 import type { PressureReading, Tire } from '@/domain/tire/tire';
 import { listTireStatuses } from '@/domain/tire/tireStatus';
 import { useGarage } from '@/hooks/useGarage';
 import { useToday } from '@/hooks/useToday';
+import { LogPressureFooter } from './LogPressureFooter';
 import { PressureChartSection } from './PressureChartSection';
 import { PressureReadingRow } from './PressureReadingRow';
 import { TireActions } from './TireActions';
@@ -44,10 +44,6 @@ export function TireDetailScreen({ tire }: TireDetailScreenProps): ReactNode {
   );
   const [status] = listTireStatuses({ tires: [tire], pressureReadings: readings }, today);
 
-  function openPressureForm(): void {
-    router.navigate({ pathname: `/rigs/${tire.rigId}/pressure`, params: { tireId: tire.id } });
-  }
-
   return (
     <Screen>
       <ScreenHeader title={tire.position}>
@@ -70,18 +66,15 @@ export function TireDetailScreen({ tire }: TireDetailScreenProps): ReactNode {
         }
       />
       {!tire.removed && (
-        <ScreenFooter>
-          <Columns>
-            <Button
-              label="Replace"
-              accessibilityLabel="Replace tire"
-              icon="swap-horizontal"
-              variant="secondary"
-              onPress={() => router.navigate(`/tires/${tire.id}/replace`)}
-            />
-            <Button label="Log pressure" icon="gauge" onPress={openPressureForm} />
-          </Columns>
-        </ScreenFooter>
+        <LogPressureFooter rigId={tire.rigId} tireId={tire.id}>
+          <Button
+            label="Replace"
+            accessibilityLabel="Replace tire"
+            icon="swap-horizontal"
+            variant="secondary"
+            onPress={() => router.navigate(`/tires/${tire.id}/replace`)}
+          />
+        </LogPressureFooter>
       )}
     </Screen>
   );

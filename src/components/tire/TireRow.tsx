@@ -14,6 +14,7 @@ import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useTextContext } from '@/hooks/useGarage';
 import { joinParts } from '@/utils/text';
 import { PRESSURE_COLORS } from './pressureColors';
+import { useNarrowLayout } from './useNarrowLayout';
 
 interface TireRowProps {
   status: TireStatus;
@@ -24,7 +25,9 @@ interface TireRowProps {
 export function TireRow({ status, lastCheck }: TireRowProps): ReactNode {
   const { tire, ageYears, pressureLevel } = status;
   const textContext = useTextContext();
-  const align = useCompactLayout() ? 'auto' : 'right';
+  const isNarrow = useNarrowLayout();
+  const isCompact = useCompactLayout();
+  const align = isCompact ? 'auto' : 'right';
   const subtitle = joinParts([formatDotDate(tire), formatTireAge(ageYears, textContext)]);
   const ageWarning = describeAgeWarning(status, textContext);
   const { value, comparison, otherReading } = summarizePressure(status, textContext);
@@ -32,7 +35,7 @@ export function TireRow({ status, lastCheck }: TireRowProps): ReactNode {
 
   return (
     <ListRow
-      icon="tire"
+      icon={isNarrow ? undefined : 'tire'}
       title={tire.position}
       subtitle={subtitle}
       accessibilityLabel={joinParts(
@@ -41,7 +44,7 @@ export function TireRow({ status, lastCheck }: TireRowProps): ReactNode {
       )}
       onPress={() => router.navigate(`/tires/${tire.id}`)}
       trailing={
-        <View style={styles.pressure}>
+        <View style={styles.pressure(isCompact)}>
           <AppText variant="title" color={warningColor} align={align}>
             {value ?? '–'}
           </AppText>
@@ -63,6 +66,6 @@ export function TireRow({ status, lastCheck }: TireRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  pressure: { flexShrink: 1 },
+  pressure: (isCompact: boolean) => ({ maxWidth: isCompact ? '100%' : '42%' }),
   ageWarning: { paddingTop: theme.spacing.xs },
 }));

@@ -139,6 +139,12 @@ describe('Log pressure', () => {
     expect(app.getGarage().pressureReadings).toEqual([]);
   });
 
+  it('starts with the focus on the first tire', async () => {
+    await renderPressureForm();
+
+    expect(screen.getByLabelText('Front left')).toHaveProp('autoFocus', true);
+  });
+
   it('moves the focus to the next tire on submit', async () => {
     await renderPressureForm();
 

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Columns } from '@/components/common/Columns';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
 import { listInstalledTires, listRemovedTires } from '@/domain/tire/rigTires';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useGarage } from '@/hooks/useGarage';
 import { useTabRig } from '@/hooks/useTabRig';
+import { LogPressureFooter } from './LogPressureFooter';
 import { InstalledTireSection, RemovedTireSection } from './TireSections';
 
 export function TiresTab(): ReactNode {
@@ -48,16 +48,7 @@ export function TiresTab(): ReactNode {
         {isCompact && addButton}
         {removedSection}
       </ScreenScrollView>
-      <ScreenFooter>
-        <Columns>
-          {!isCompact && addButton}
-          <Button
-            label="Log pressure"
-            icon="gauge"
-            onPress={() => router.navigate(`/rigs/${rigId}/pressure`)}
-          />
-        </Columns>
-      </ScreenFooter>
+      <LogPressureFooter rigId={rigId}>{!isCompact && addButton}</LogPressureFooter>
     </>
   );
 }
