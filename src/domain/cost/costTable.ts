@@ -9,7 +9,7 @@ export interface CostCell {
   totals: CurrencyTotal[];
 }
 
-export interface CostColumn {
+interface CostColumn {
   label: string;
   /** One cell per rig, then the total of every rig. */
   cells: CostCell[];

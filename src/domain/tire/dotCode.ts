@@ -5,7 +5,7 @@ import { type CalendarDate, toCalendarDate, toLocalDate } from '@/utils/calendar
 import type { Tire } from './tire';
 
 export type ManufactureWeek = Pick<Tire, 'mfgWeek' | 'mfgYear'>;
-export type ParsedDotCode = ManufactureWeek & Pick<Tire, 'dotCode'>;
+type ParsedDotCode = ManufactureWeek & Pick<Tire, 'dotCode'>;
 
 const WEEK_AND_YEAR = /(0[1-9]|[1-4]\d|5[0-3])(\d\d)$/;
 /** The format before 2000. Without this check, a digit of the previous group would complete it. */

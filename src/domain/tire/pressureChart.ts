@@ -12,7 +12,7 @@ import type { PressureReading } from './tire';
 import { formatPressure } from './tireText';
 
 /** Every coordinate is a fraction of the plot's size, from its top left corner. */
-export interface ChartPoint {
+interface ChartPoint {
   id: string;
   x: number;
   y: number;

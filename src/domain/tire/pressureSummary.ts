@@ -10,9 +10,9 @@ import {
 } from './tireText';
 
 interface PressureSummary {
-  /** "75": the reading that determines the color, or else the latest one, if there is one. */
+  /** "75" or "88 hot": the reading that determines the color, or else the latest one. */
   value: string | null;
-  /** "of 80 psi", "6% below 80 psi" or "hot, of 80 psi" */
+  /** "of 80 psi", "6% below 80 psi" or, without a reading, "Target 80 psi". */
   comparison: string;
   /** "Later 88 psi hot" or "Earlier 80 psi cold", if a hot reading follows the latest cold one. */
   otherReading: string | null;
@@ -25,8 +25,8 @@ export function summarizePressure(status: TireStatus, context: TextContext): Pre
   if (!reading) return { value: null, comparison: `Target ${target}`, otherReading: null };
   const comparison = describeDeficit(reading.psi, targetPsi, context) ?? `of ${target}`;
   return {
-    value: formatPressureValue(reading.psi, context),
-    comparison: joinParts([!reading.cold && 'hot', comparison], ', '),
+    value: joinParts([formatPressureValue(reading.psi, context), !reading.cold && 'hot'], ' '),
+    comparison,
     otherReading: describeOtherReading(status, context),
   };
 }

@@ -108,8 +108,8 @@ describe('pressure', () => {
 
     expect(status.pressureLevel).toBe('unknown');
     expect(summarizePressure(status, textContext)).toMatchObject({
-      value: '88',
-      comparison: 'hot, of 80 psi',
+      value: '88 hot',
+      comparison: 'of 80 psi',
     });
   });
 });
