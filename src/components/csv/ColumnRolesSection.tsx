@@ -1,12 +1,15 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { createOptions } from '@/components/input/options';
 import { SelectRow } from '@/components/input/Select';
 import { getExcerpt } from '@/domain/csv/cells/textCell';
 import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole } from '@/domain/csv/columnRole';
 import { type CsvTable, getCell, getColumnName } from '@/domain/csv/csvTable';
+import { formatCount } from '@/utils/text';
 
 const ROLE_DESCRIPTIONS: Partial<Record<ColumnRole, string>> = {
   cost: 'Several cost columns are added up',
@@ -39,21 +42,42 @@ export function ColumnRolesSection({
   onChange,
 }: ColumnRolesSectionProps): ReactNode {
   const samples = useMemo(() => listSamples(table), [table]);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+  const isExpanded = isExpandedByUser ?? !table.columnRoles.includes('date');
   if (samples.length === 0) return null;
+
+  const usedRoles = samples
+    .map(({ columnIndex }) => columnRoles[columnIndex] ?? 'ignored')
+    .filter((role) => role !== 'ignored');
+  const toggleLabel = isExpanded ? 'Hide' : 'Change';
 
   return (
     <Section title="Columns">
       <Card>
-        {samples.map(({ columnIndex, sample }) => (
-          <SelectRow
-            key={columnIndex}
-            label={getExcerpt(getColumnName(table.headers, columnIndex))}
-            subtitle={sample}
-            options={ROLE_OPTIONS}
-            value={columnRoles[columnIndex] ?? 'ignored'}
-            onChange={(role) => onChange(assignColumnRole(columnRoles, columnIndex, role))}
-          />
-        ))}
+        <ListRow
+          title={`${formatCount(usedRoles.length, 'column')} used`}
+          subtitle={[...new Set(usedRoles)].map((role) => COLUMN_ROLE_LABELS[role]).join(', ')}
+          action={
+            <Button
+              label={toggleLabel}
+              accessibilityLabel={`${toggleLabel} columns`}
+              variant="outline"
+              isSmall
+              onPress={() => setIsExpandedByUser(!isExpanded)}
+            />
+          }
+        />
+        {isExpanded &&
+          samples.map(({ columnIndex, sample }) => (
+            <SelectRow
+              key={columnIndex}
+              label={getExcerpt(getColumnName(table.headers, columnIndex))}
+              subtitle={sample}
+              options={ROLE_OPTIONS}
+              value={columnRoles[columnIndex] ?? 'ignored'}
+              onChange={(role) => onChange(assignColumnRole(columnRoles, columnIndex, role))}
+            />
+          ))}
       </Card>
     </Section>
   );

@@ -59,6 +59,7 @@ export function ImportOptionsCard({ csvImport, draft }: ImportStepProps): ReactN
       />
       {selection.rowCounts.expense > 0 && (
         <SwitchRow
+          icon="receipt-text-outline"
           label="Include expenses"
           hint={`${formatCount(selection.rowCounts.expense, 'row')}, such as tolls or registration`}
           value={draft.choices.includesExpenses}

@@ -6,6 +6,8 @@ import { type CsvRow, getCell } from './csvTable';
 
 const MAX_HEADER_LENGTH = 60;
 const SAMPLE_CELL_COUNT = 100;
+const CURRENCY_SIGN = /[$€£]/;
+const COST_PER_DISTANCE = /(cost|price) *\/ *(miles?|mi|km)/i;
 
 /** The first match gives a header its role. Of two columns with one role, the earlier rule wins. */
 const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
@@ -23,7 +25,7 @@ const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
   ['date', /^(date|service date|date (of service|done|completed|performed|serviced))$/],
   ['date', /\b(date|datum|fecha)\b/],
   ['date', /^(when|data|day|completed( on)?|(done|performed|serviced) on|timestamp)$/],
-  ['odometer', /\b(odometer|odometre|odometro|odo)\b/],
+  ['odometer', /\b(odometer|odometre|odometro|odo|total (miles|km))\b/],
   ['odometer', /\b(mile?age|miles|mi|kms?|kilomet\w+|tachostand)\b/],
   ['genHours', /\b(gen|generator|genset) (hours|hrs|hr|meter)\b/],
   ['genHours', /\b(hours|hrs|hour meter|betriebsstunden)\b/],
@@ -32,9 +34,9 @@ const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
   ['cost', /\bparts (and )?labou?r\b|\b(incl?|including|with|after) (tax|vat|gst)\b/],
   ['costPart', /\b(labou?r|tax|vat|gst|shipping)\b/],
   ['costPart', /^(?=.*\b(parts?|materials?|supplies)\b).*\b(costs?|price|total|amount)\b/],
-  ['shop', /^paid to$/],
+  ['shop', /^(paid to$|local )/],
   ['cost', /\b(costs?|amount|amt|total|kosten|betrag|cout|montant|costo|coste|importe)\b/],
-  ['cost', /\b(price|paid|spent|charges?|fees?|expenses?|subtotal|preis|prix|precio)\b/],
+  ['cost', /\b(price|paid|spent|charges?|fees?|subtotal|preis|prix|precio)\b/],
   ['doneBy', /\b(done|performed|serviced|completed|work) by\b|^(who|by)\b/],
   ['shop', /\b(shop|vendor|dealer|dealership|garage|provider|workshop|werkstatt|taller)\b/],
   ['shop', /\b(where|company|business|facility|cent(er|re)|payee|merchant|store|supplier)\b/],
@@ -43,15 +45,16 @@ const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
   ['system', /\b(system|category|area|kategorie|categorie|categoria)\b|^(record |entry )?type$/],
   ['description', /\b(description|desc|work|beschreibung|arbeit(en)?|descripcion|travaux)\b/],
   ['parts', /\b(parts?|materials?|supplies|teile|pieces|piezas)\b/],
-  ['description', /\b(services?|maintenance|repairs?|tasks?|job|items?|what|activity|action)\b/],
+  [
+    'description',
+    /\b(services?|maintenance|repairs?|tasks?|job|items?|what|activity|action|expenses?)\b/,
+  ],
   ['notes', /\b(details?|summary)\b/],
 ];
 
 function findRuleIndex(header: string): number {
   if (header.length > MAX_HEADER_LENGTH) return -1;
-  const words = toWords(
-    header.replace(/[$€£]/, ' cost ').replace(/(?<=cost|price) ?\/ ?(mi|km)/i, ' per '),
-  );
+  const words = toWords(header.replace(CURRENCY_SIGN, ' cost ').replace(COST_PER_DISTANCE, 'per'));
   return HEADER_RULES.findIndex(([, pattern]) => pattern.test(words));
 }
 
@@ -73,7 +76,7 @@ function isAmount(cell: string): boolean {
   return number !== null && (number.affix === '' || parseCurrency(number.affix, 'USD') !== null);
 }
 
-/** Settles headers with two meanings: "Parts" may hold amounts, and "Paid" may hold "yes". */
+/** Settles ambiguous headers: "Parts" or "Repairs" may hold amounts, "Paid" may not. */
 function refineRole(role: ColumnRole, cells: string[], hasCostPart: boolean): ColumnRole {
   if (cells.length === 0) return role;
   if (role === 'parts') {
@@ -82,6 +85,7 @@ function refineRole(role: ColumnRole, cells: string[], hasCostPart: boolean): Co
     const hasMoney = hasCostPart || amounts.some((cell) => /\D/.test(cell));
     return hasMoney && amounts.length > cells.length / 2 ? 'costPart' : role;
   }
+  if (role === 'description' && cells.every(isAmount)) return 'costPart';
   const isNumericRole = role === 'cost' || role === 'costPart';
   const hasOnlyFlags = cells.every((cell) => /^(y|n|yes|no|x|true|false|self|diy|me)$/i.test(cell));
   return isNumericRole && hasOnlyFlags ? 'labeledNote' : role;

@@ -1,7 +1,8 @@
 import type { Rig } from '@/domain/rig/rig';
 import type { DistanceUnit } from '@/domain/units';
+import { groupRecords } from '@/utils/records';
 import type { DateOrder } from './cells/dateCell';
-import { foldText } from './cells/textCell';
+import { toVehicleKey } from './cells/textCell';
 import type { ColumnRole } from './columnRole';
 import {
   type CsvTable,
@@ -47,11 +48,11 @@ export function createDefaultChoices(table: CsvTable): ImportChoices {
 export function listVehicleNames(table: TableBlock): string[] {
   const vehicleIndex = table.columnRoles.indexOf('vehicle');
   const names = new Set(table.rows.filter(isImportable).map((row) => getCell(row, vehicleIndex)));
-  return [...names];
+  return [...groupRecords([...names], toVehicleKey).values()].map(([name = '']) => name);
 }
 
 function hasVehicleName(rig: Pick<Rig, 'name'>, vehicleName: string): boolean {
-  return foldText(rig.name).trim() === foldText(vehicleName).trim();
+  return toVehicleKey(rig.name) === toVehicleKey(vehicleName);
 }
 
 export function findRigByVehicleNames(
@@ -75,10 +76,14 @@ export function selectRows(
     vehicleNames[0] ??
     '';
 
-  const vehicleRows = table.rows.filter((row) => {
-    const name = getCell(row, vehicleIndex);
-    return name === vehicleName || (!isImportable(row) && !vehicleNames.includes(name));
-  });
+  const vehicleKey = toVehicleKey(vehicleName);
+  const vehicleRows =
+    vehicleNames.length > 1
+      ? table.rows.filter(
+          (row) =>
+            row.cells.length === 0 || toVehicleKey(getCell(row, vehicleIndex)) === vehicleKey,
+        )
+      : table.rows;
   const rowCounts = { service: 0, expense: 0, fuel: 0, other: 0 };
   for (const row of vehicleRows) rowCounts[row.kind]++;
   const rows = vehicleRows.filter((row) =>

@@ -8,6 +8,7 @@ import { readFuelly } from './layouts/fuelly';
 import { readLubeLogger } from './layouts/lubeLogger';
 import { readRoadTrip } from './layouts/roadTrip';
 import { readSpreadsheet } from './layouts/spreadsheet';
+import { removeSummaryRows } from './layouts/summaryRows';
 
 const APP_LAYOUT_READERS = [readRoadTrip, readFuelio, readDrivvo, readFuelly, readLubeLogger];
 
@@ -24,7 +25,7 @@ export function readTable(text: string): CsvTable {
   const rows = parseRows(text);
   if (rows.length === 0) throw new UserFacingError('This file is empty.');
 
-  const table = readChockbook(rows) ?? readExternalLayout(cleanRows(rows));
+  const table = removeSummaryRows(readChockbook(rows) ?? readExternalLayout(cleanRows(rows)));
   if (table.rows.length === 0) {
     throw new UserFacingError('This file has headings but no records under them.');
   }

@@ -5,6 +5,7 @@ import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { compareDates } from '@/utils/calendarDate';
 import { groupRecords } from '@/utils/records';
+import { toVehicleKey } from './cells/textCell';
 
 export const EXPORT_HEADERS = [
   'Rig',
@@ -34,7 +35,9 @@ export function unescapeFormula(cell: string): string {
 
 /** Numbers rigs that share a name, so that an import can tell their rows apart. */
 function getUniqueName(rig: Rig, rigs: readonly Rig[]): string {
-  const index = rigs.filter(({ name }) => name === rig.name).indexOf(rig);
+  const index = rigs
+    .filter(({ name }) => toVehicleKey(name) === toVehicleKey(rig.name))
+    .indexOf(rig);
   return index === 0 ? rig.name : `${rig.name} (${index + 1})`;
 }
 
@@ -73,8 +76,6 @@ export function formatServiceLogCsv(
   const csv = Papa.unparse([EXPORT_HEADERS, ...rows], {
     delimiter: hasDecimalComma ? ';' : ',',
     escapeFormulae: FORMULA_START,
-    // A program that splits on another delimiter must not find a formula inside a cell.
-    quotes: (cell: string) => /[,;\t|]/.test(cell),
   });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }

@@ -1,4 +1,4 @@
-import { foldText } from '@/domain/csv/cells/textCell';
+import { foldText } from '@/utils/foldText';
 import type { Task } from '@/domain/task/task';
 import type { ServiceEntry } from './serviceEntry';
 

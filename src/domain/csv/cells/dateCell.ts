@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/utils/calendarDate';
-import { foldText } from './textCell';
+import { foldText } from '@/utils/foldText';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -93,9 +93,10 @@ export function parseDateCell(cell: string): DateReadings | null {
   const leadingMonth = MONTH_NUMBERS.get(first);
   const middleMonth = MONTH_NUMBERS.get(second);
   if (leadingMonth) return createFixedReadings(buildDate(third, leadingMonth, second));
-  if (first.length === 4)
+  if (/^\d{4}$/.test(first))
     return createFixedReadings(buildDate(first, middleMonth ?? second, third));
   if (middleMonth) return createFixedReadings(buildDate(third, middleMonth, first));
+  if (/\D/.test(first + second)) return null;
   return {
     monthFirst: buildDate(third, first, second),
     dayFirst: buildDate(third, second, first),
@@ -103,6 +104,8 @@ export function parseDateCell(cell: string): DateReadings | null {
   };
 }
 
+/** Returns whether `cell` is a date in any column. A serial number could be an odometer reading. */
 export function isDateCell(cell: string): boolean {
-  return parseDateCell(cell) !== null;
+  if (!/\d/.test(cell) || SERIAL_DATE.test(cell)) return false;
+  return Object.values(parseDateCell(cell) ?? {}).some(Boolean);
 }

@@ -1,5 +1,5 @@
 import { parseNumber } from '@/utils/parseNumber';
-import { foldText } from './textCell';
+import { foldText } from '@/utils/foldText';
 
 type DecimalMark = '.' | ',';
 
@@ -17,8 +17,9 @@ const MAX_NUMBER_LENGTH = 40;
 const UNAMBIGUOUS_NUMBER_WEIGHT = 2.5;
 const INTEGER = /^\d+$/;
 const EXPONENT_NOTATION = /^\d(?:[.,]\d+)?e[+-]\d\d?$/;
+/** Captures a prefix, the digits and a suffix. "Fr.50" and "50,-" are both 50. */
 const AFFIXED_NUMBER = /^(\D*?)((?:(?<![a-z])[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,][-–]*)?(\D*)$/;
-const NEGATIVE_SIGN = /[-−–]|^[^\d]*\(.*\)/;
+const MINUS_SIGN = /[-−–]/;
 const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -53,8 +54,9 @@ export function parseNumberCell(cell: string): NumberCell | null {
   const magnitude = parseNumber(digits.replace(/['’]/g, ' '), separators, Infinity);
   if (magnitude === null) return null;
 
+  const isNegative = MINUS_SIGN.test(prefix + suffix) || prefix.includes('(');
   return {
-    value: magnitude > 0 && NEGATIVE_SIGN.test(text) ? -magnitude : magnitude,
+    value: isNegative && magnitude > 0 ? -magnitude : magnitude,
     affix: (prefix + suffix).replace(/[-−–(). ]/g, ''),
     decimalMark,
     isAmbiguous: SINGLE_GROUP.test(digits),

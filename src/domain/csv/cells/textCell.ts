@@ -1,28 +1,22 @@
-const NON_PRINTABLE_ASCII = /[^ -~]/;
+import { foldText, isPrintableAscii } from '@/utils/foldText';
+
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\ufeff]/g;
 const PLACEHOLDER = /^([-–—?]+|n\/a|none|null|unknown)$/i;
 const MAX_EXCERPT_LENGTH = 40;
 
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(CONTROL_CHARACTERS, '');
+}
+
 /** Trims `cell`, removes invisible characters, and empties a placeholder such as "N/A". */
 export function cleanCell(cell: string): string {
   if (cell === '') return cell;
-  const visibleText = NON_PRINTABLE_ASCII.test(cell)
-    ? cell
-        .normalize('NFC')
-        .replace(/\r\n?/g, '\n')
-        .replace(/[\u00a0\u202f]/g, ' ')
-        .replace(CONTROL_CHARACTERS, '')
-    : cell;
-  const text = visibleText.trim();
+  const text = (isPrintableAscii(cell) ? cell : normalizeCharacters(cell)).trim();
   return PLACEHOLDER.test(text) ? '' : text;
-}
-
-/** Converts `text` to lower case, removes accents and replaces full-width characters. */
-export function foldText(text: string): string {
-  const plainText = NON_PRINTABLE_ASCII.test(text)
-    ? text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '')
-    : text;
-  return plainText.toLowerCase();
 }
 
 /** Returns "service date" for "ServiceDate", "service_date" and "SERVICE DATE:". */
@@ -35,6 +29,11 @@ export function toWords(text: string): string {
 /** Returns "odometer" for "Odometer (mi.)": a key for comparing names exactly. */
 export function toKey(text: string): string {
   return foldText(text).replace(/\(.*|[^a-z\d]/g, '');
+}
+
+/** Returns a key that is equal for "Truck", "TRUCK" and "truck.", in any script. */
+export function toVehicleKey(name: string): string {
+  return foldText(name).replace(/[\s.]/g, '');
 }
 
 /** Returns the start of `cell` on one line. */

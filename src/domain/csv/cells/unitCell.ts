@@ -1,6 +1,7 @@
 import { listCurrencyOptions } from '@/domain/settings/currencies';
 import type { DistanceUnit } from '@/domain/units';
-import { foldText, toWords } from './textCell';
+import { foldText } from '@/utils/foldText';
+import { toWords } from './textCell';
 
 const KNOWN_CURRENCIES = new Set(listCurrencyOptions([]).map((option) => option.value));
 

@@ -66,7 +66,8 @@ export function createTextReader(table: CsvTable): (row: CsvRow) => TextFields {
 
     let description = joinCells(row, descriptionIndexes, ' – ');
     if (description === '' && !isVerbatim) {
-      const substitute = joinCells(row, notesIndexes, '\n') || parts || systemCell || notes;
+      const substitute =
+        joinCells(row, notesIndexes, '\n') || parts || systemCell || notes.replaceAll('\n', ', ');
       description = substitute.split('\n', 1).join('');
     }
     const system =

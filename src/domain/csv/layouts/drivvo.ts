@@ -1,6 +1,7 @@
 import type { ColumnRole } from '../columnRole';
 import { type LayoutReader, type RowKind, type TableBlock, toTableRow } from '../csvTable';
-import { findHeaderRole } from '../headerRoles';
+import { detectColumnRoles, findHeaderRole } from '../headerRoles';
+import { findDateHeaderIndex } from './headerRow';
 import { mergeBlocks } from './mergeBlocks';
 import { createSkippedBlock, filterSections, type Section, splitSections } from './sections';
 
@@ -18,14 +19,22 @@ function getTrailingRole(header: string, isLastColumn: boolean): ColumnRole {
   return isLastColumn ? 'notes' : 'labeledNote';
 }
 
-function readSection({ headers, rows }: Section, kind: RowKind): TableBlock {
+function getColumnRoles({ headers, rows }: Section): ColumnRole[] {
+  const dateIndex = findDateHeaderIndex(headers);
+  const isRearranged = dateIndex >= 0 && LEADING_ROLES[dateIndex] !== 'date';
+  if (isRearranged) return detectColumnRoles(headers, rows);
+
   const lastIndex = headers.findLastIndex(Boolean);
+  return headers.map(
+    (header, index) => LEADING_ROLES[index] ?? getTrailingRole(header, index === lastIndex),
+  );
+}
+
+function readSection(section: Section, kind: RowKind): TableBlock {
   return {
-    headers,
-    columnRoles: headers.map(
-      (header, index) => LEADING_ROLES[index] ?? getTrailingRole(header, index === lastIndex),
-    ),
-    rows: rows.map((row) => toTableRow(row, kind)),
+    headers: section.headers,
+    columnRoles: getColumnRoles(section),
+    rows: section.rows.map((row) => toTableRow(row, kind)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { foldText } from '../cells/textCell';
+import { foldText } from '@/utils/foldText';
 import type { ColumnRole } from '../columnRole';
 import { getCell, type TableBlock } from '../csvTable';
 

@@ -1,15 +1,17 @@
 import { toKey } from '../cells/textCell';
 import { getCell, type LayoutReader, type TableBlock, toTableRow } from '../csvTable';
+import { MAX_PREAMBLE_ROW_COUNT } from './headerRow';
 import { mergeBlocks } from './mergeBlocks';
 import {
   createSkippedBlock,
   filterSections,
   findColumnIndex,
   mapColumnRoles,
-  MAX_PREAMBLE_ROW_COUNT,
   type Section,
   splitSections,
 } from './sections';
+
+const SECTION_TITLE = /^(\w+ records|road trips|vehicle|automobile|tire log|valuations)$/i;
 
 function readMaintenance(section: Section): TableBlock {
   const typeIndex = findColumnIndex(section, 'type');
@@ -44,7 +46,7 @@ export const readRoadTrip: LayoutReader = (rows) => {
     .some((row) => row.cells.some((cell) => /^road trip csv/i.test(cell)));
   if (!hasSignature) return null;
 
-  const sections = splitSections(rows, /^[a-z ]+$/i);
+  const sections = splitSections(rows, SECTION_TITLE);
   return {
     layoutName: 'Road Trip export',
     ...mergeBlocks([

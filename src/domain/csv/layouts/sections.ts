@@ -1,6 +1,7 @@
 import { toKey } from '../cells/textCell';
 import type { ColumnRole } from '../columnRole';
 import type { CsvRow, RowKind, TableBlock } from '../csvTable';
+import { findHeaderRowIndex, MAX_PREAMBLE_ROW_COUNT } from './headerRow';
 
 export interface Section {
   name: string;
@@ -8,30 +9,28 @@ export interface Section {
   rows: CsvRow[];
 }
 
-/** A header or a layout's signature must be within this many non-empty rows of the start. */
-export const MAX_PREAMBLE_ROW_COUNT = 50;
-
 function getOnlyCell({ cells }: CsvRow): string {
   const firstIndex = cells.findIndex(Boolean);
   return firstIndex === cells.findLastIndex(Boolean) ? (cells[firstIndex] ?? '') : '';
 }
 
-/**
- * Splits `rows` at each row whose only cell matches `titlePattern`. The row after a title is the
- * header, and the section's name is the key of its title.
- */
+function createSection(name: string, rows: readonly CsvRow[], headerIndex: number): Section {
+  return { name, headers: rows[headerIndex]?.cells ?? [], rows: rows.slice(headerIndex + 1) };
+}
+
+/** Splits `rows` at each row whose only cell matches `titlePattern`. Its key names the section. */
 export function splitSections(rows: readonly CsvRow[], titlePattern: RegExp): Section[] {
   const isTitle = (row: CsvRow): boolean => titlePattern.test(getOnlyCell(row));
   if (!rows.slice(0, MAX_PREAMBLE_ROW_COUNT).some(isTitle)) return [];
 
-  const sections: Section[] = [];
+  const groups: { name: string; rows: CsvRow[] }[] = [];
   for (const row of rows) {
-    const section = sections.at(-1);
-    if (isTitle(row)) sections.push({ name: toKey(getOnlyCell(row)), headers: [], rows: [] });
-    else if (section?.headers.length === 0) section.headers = row.cells;
-    else section?.rows.push(row);
+    if (isTitle(row)) groups.push({ name: toKey(getOnlyCell(row)), rows: [] });
+    else groups.at(-1)?.rows.push(row);
   }
-  return sections;
+  return groups.map((group) =>
+    createSection(group.name, group.rows, Math.max(findHeaderRowIndex(group.rows), 0)),
+  );
 }
 
 export function filterSections(sections: readonly Section[], namePattern: RegExp): Section[] {
@@ -47,10 +46,7 @@ export function findSectionByHeaders(
     const keys = row.cells.map(toKey);
     return headerKeys.every((key) => keys.includes(key));
   });
-  const headerRow = rows[headerIndex];
-  return headerRow
-    ? { name: '', headers: headerRow.cells, rows: rows.slice(headerIndex + 1) }
-    : null;
+  return headerIndex < 0 ? null : createSection('', rows, headerIndex);
 }
 
 export function findColumnIndex(section: Section, headerKey: string): number {
