@@ -38,7 +38,11 @@ export function HandOverScreen({ rig }: HandOverScreenProps): ReactNode {
           />
           <SwitchRow
             label="Include costs and receipts"
-            hint="Receipts can show your address and card. Anything you typed in a note is always included."
+            hint={
+              includesCosts
+                ? 'Receipts can show your address and card number.'
+                : 'Prices typed in a service, like “$12.99”, are left out too.'
+            }
             value={includesCosts}
             onChange={setIncludesCosts}
           />

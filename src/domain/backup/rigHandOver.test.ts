@@ -1,5 +1,5 @@
 import { FULL_GARAGE } from '@test/backupHarness';
-import { buildGarage, buildSettings, TODAY } from '@test/builders';
+import { buildGarage, buildServiceEntry, buildSettings, TODAY } from '@test/builders';
 import { createFakeDevice } from '@test/fakes/fakeDevice';
 import { createEmptyGarage } from '@/domain/garage';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
@@ -30,6 +30,14 @@ describe('exportRig', () => {
       serviceEntries: [{ ...rigGarage.serviceEntries[0], costCents: 0 }],
       receiptPhotos: [],
     });
+  });
+
+  it('redacts a price in free text if includesCosts is false', () => {
+    const serviceEntries = [buildServiceEntry({ parts: 'Filter $12.99', notes: 'Labor: 87.50' })];
+
+    const exported = exportRig(buildGarage({ serviceEntries }), 'rig-1', { includesCosts: false });
+
+    expect(JSON.stringify(exported)).not.toMatch(/12\.99|87\.50/);
   });
 });
 

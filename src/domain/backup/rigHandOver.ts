@@ -5,6 +5,7 @@ import {
   type IdGenerator,
 } from '@/domain/garage';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
+import { redactCosts } from '@/domain/serviceBook/redaction';
 import { convertTaskSeasons } from '@/domain/settings/settingsChanges';
 
 export interface HandOverOptions {
@@ -21,11 +22,7 @@ export function exportRig(garage: Garage, rigId: string, options: HandOverOption
     rigs: records.rigs.map((rig) => ({ ...rig, towVehicleId: null })),
   };
   if (options.includesCosts) return rigGarage;
-  return {
-    ...rigGarage,
-    serviceEntries: records.serviceEntries.map((entry) => ({ ...entry, costCents: 0 })),
-    receiptPhotos: [],
-  };
+  return { ...rigGarage, ...redactCosts(rigGarage), receiptPhotos: [] };
 }
 
 /** Also replaces references to deleted records, which could otherwise match the buyer's IDs. */
