@@ -92,6 +92,13 @@ it('clears the error of a required reading when its task is unchecked', async ()
   expect(screen.queryByRole('alert', { name: /needs this reading/ })).toBeNull();
 });
 
+it('shows the next due value of each of several tasks', async () => {
+  await renderForm('taskIds=task-1,anode');
+
+  expect(screen.getByLabelText('Oil and filter, Next due at 48,600 mi')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Anode, Next due Jun 15, 2027')).toBeOnTheScreen();
+});
+
 describe('readings', () => {
   it('clears a prefilled reading when an earlier date is selected', async () => {
     const app = await renderForm();

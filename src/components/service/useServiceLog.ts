@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { ListSection } from '@/components/common/GroupedList';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
@@ -33,8 +33,7 @@ export function useServiceLog(rigId: string): ServiceLog {
   // A link to another filter drops the query, which would hide entries that the link refers to.
   const [search, setSearch] = useState({ ...filter, query: '' });
   const query = search.system === system && search.year === year ? search.query : '';
-  const deferredQuery = useDeferredValue(query.trim());
-  const isSearching = deferredQuery !== '';
+  const isSearching = query !== '';
 
   const entries = useMemo(
     () => sortNewestFirst(serviceEntries.filter((entry) => entry.rigId === rigId)),
@@ -46,10 +45,10 @@ export function useServiceLog(rigId: string): ServiceLog {
     [isSearching, entries, tasks],
   );
   const sections = useMemo(() => {
-    const matches = searchIndex ? searchEntries(searchIndex, deferredQuery) : entries;
+    const matches = searchIndex ? searchEntries(searchIndex, query) : entries;
     const groups = groupEntriesByYear(filterEntries(matches, { system, year }));
     return [...groups].map(([groupYear, items]) => ({ title: String(groupYear), items }));
-  }, [entries, searchIndex, deferredQuery, system, year]);
+  }, [entries, searchIndex, query, system, year]);
 
   function applyFilter(nextFilter: LogFilter, nextQuery: string): void {
     setSearch({ ...nextFilter, query: nextQuery });

@@ -1,5 +1,5 @@
-import { foldText } from '@/utils/foldText';
 import type { Task } from '@/domain/task/task';
+import { foldText } from '@/utils/foldText';
 import type { ServiceEntry } from './serviceEntry';
 
 /** The searchable text of each entry, in the entries' order. */
