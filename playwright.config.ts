@@ -5,7 +5,10 @@ import { findChromium } from './dev/findChromium';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'dev' },
+  ],
   testMatch: '*.spec.ts',
   // The first page load waits for Metro to bundle the app.
   timeout: 240_000,

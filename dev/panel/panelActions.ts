@@ -11,6 +11,7 @@ export async function loadSampleGarage(device: BrowserDevice): Promise<void> {
   const garage = createSampleGarage(toCalendarDate(device.clock.getNow()));
   await writeSampleReceipts(device.files, garage);
   await createGarageStorage(device.storage).saveGarage(garage);
+  device.reminderScheduler.updateState({ permission: 'granted' });
   location.assign('/');
 }
 

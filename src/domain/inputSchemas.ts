@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import type { CalendarDate } from '@/utils/calendarDate';
 import { type NumberSeparators, parseNumber } from '@/utils/parseNumber';
+import { calendarDateSchema } from './fieldSchemas';
 
 export interface NumberRules {
   maxFractionDigits: 0 | 1 | 2;
@@ -47,4 +49,10 @@ export function createRequiredNumberSchema(
 
 export function createRequiredTextSchema(blankMessage: string): z.ZodString {
   return z.string().trim().min(1, blankMessage);
+}
+
+export const FUTURE_DATE_MESSAGE = 'The date can’t be in the future';
+
+export function createPastDateSchema(today: CalendarDate): typeof calendarDateSchema {
+  return calendarDateSchema.refine((date) => date <= today, FUTURE_DATE_MESSAGE);
 }

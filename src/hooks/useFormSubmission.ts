@@ -6,6 +6,7 @@ import { closeScreen } from './navigation';
 import { SAVE_FAILED_MESSAGE } from './useCommitWithToast';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFeedback } from './useFeedback';
+import { useRevalidation } from './useRevalidation';
 import { useAdapters } from './useServices';
 
 export interface SaveResult {
@@ -37,6 +38,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   const [saveError, setSaveError] = useState<string | null>(null);
   // A ref, because a second tap can arrive before React renders the disabled button.
   const phaseRef = useRef<'editing' | 'saving' | 'closing'>('editing');
+  useRevalidation(form);
 
   function completeSave({ message, navigate = closeScreen, staysOpen }: SaveResult): void {
     if (!staysOpen) {

@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   addCalendarMonths,
+  clampDate,
   countDaysBetween,
   toCalendarDate,
   toLocalDate,
@@ -27,4 +28,12 @@ it('adds whole days across a daylight saving transition', () => {
 
 it('counts whole days across a daylight saving transition', () => {
   expect(countDaysBetween('2026-03-07', '2026-03-09')).toBe(2);
+});
+
+it.each([
+  ['2026-07-01', undefined, '2026-07-01'],
+  [undefined, '2026-01-01', '2026-01-01'],
+  ['2026-01-01', '2026-07-01', '2026-06-15'],
+])('clamps 2026-06-15 between %s and %s to %s', (minimumDate, maximumDate, expected) => {
+  expect(clampDate('2026-06-15', minimumDate, maximumDate)).toBe(expected);
 });

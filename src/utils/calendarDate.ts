@@ -46,6 +46,15 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
 }
 
+export function clampDate(
+  date: CalendarDate,
+  minimumDate = date,
+  maximumDate = date,
+): CalendarDate {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
+}
+
 /** Sort comparator, earliest first, for two calendar dates or two timestamps. */
 export function compareDates(left: string, right: string): number {
   if (left === right) return 0;

@@ -16,7 +16,7 @@ interface ButtonAppearance {
 const APPEARANCES = {
   primary: { text: 'onAccent', background: 'accent' },
   secondary: { text: 'primaryText', background: 'controlBackground' },
-  outline: { text: 'accent', hasBorder: true },
+  outline: { text: 'accent', background: 'cardBackground', hasBorder: true },
   danger: { text: 'danger', hasBorder: true },
   link: { text: 'accent' },
 } satisfies Record<string, ButtonAppearance>;

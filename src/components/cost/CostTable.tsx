@@ -48,7 +48,7 @@ export function CostTable({ columns }: CostTableProps): ReactNode {
             </View>
           ))}
         </View>
-        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.fill}>
+        <ScrollView horizontal tabIndex={0} persistentScrollbar contentContainerStyle={styles.fill}>
           {columns.map(({ label, cells }) => (
             <View key={label} style={styles.fill}>
               <View aria-hidden style={styles.header}>

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGarage, buildRig, buildSettings, buildTask } from '@test/builders';
+import {
+  buildGarage,
+  buildPressureReading,
+  buildRig,
+  buildSettings,
+  buildTask,
+  buildTire,
+} from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { pressButton, pressElement } from '@test/userActions';
 
@@ -60,4 +67,18 @@ it('shows "Not found" for a link to a deleted rig', async () => {
   await pressButton('Go to Garage');
 
   expect(app.getPathname()).toBe('/');
+});
+
+it('counts the low and the old tires on the card, but no removed tire', async () => {
+  const tires = [
+    buildTire(),
+    buildTire({ id: 'old', maxAgeYears: 5 }),
+    buildTire({ id: 'removed', maxAgeYears: 5, removed: true }),
+  ];
+
+  await renderApp({
+    garage: buildGarage({ tires, pressureReadings: [buildPressureReading({ psi: 75 })] }),
+  });
+
+  expect(screen.getByText('2 tire warnings')).toBeOnTheScreen();
 });

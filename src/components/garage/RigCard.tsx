@@ -10,7 +10,6 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { Pill, type PillProps } from '@/components/common/Pill';
 import { Touchable } from '@/components/common/Touchable';
-import { WrapRow } from '@/components/common/WrapRow';
 import { PhotoThumbnail, THUMBNAIL_SIZE } from '@/components/photo/PhotoImage';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { describeRigMeters } from '@/domain/meter/meterText';
@@ -57,11 +56,11 @@ export function RigCard({ rig, pills }: RigCardProps): ReactNode {
               </AppText>
               <Hint>{subtitle}</Hint>
             </View>
-            <WrapRow>
+            <View style={styles.pills}>
               {pills.map((pill) => (
                 <Pill key={pill.label} {...pill} />
               ))}
-            </WrapRow>
+            </View>
           </View>
         </Touchable>
         <IconButton
@@ -85,5 +84,6 @@ const styles = StyleSheet.create((theme) => ({
     padding: theme.spacing.md,
     paddingRight: theme.spacing.xs,
   },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.xs },
   details: { flex: 1, gap: theme.spacing.xs },
 }));

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { useAdapters, useFormatter } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import type { CalendarDate } from '@/utils/calendarDate';
+import { type CalendarDate, clampDate } from '@/utils/calendarDate';
 import type { Formatter } from '@/utils/formatter';
 import { InputFrame, type InputLabels } from './InputFrame';
 import { PickerBox } from './PickerBox';
@@ -46,7 +46,7 @@ export function DateBox({
 
   async function openPicker(): Promise<void> {
     Keyboard.dismiss();
-    const initialDate = value ?? maximumDate ?? today;
+    const initialDate = clampDate(value ?? today, minimumDate, maximumDate);
     if (datePicker.kind === 'inline') return setCalendarDate(initialDate);
     const pickedDate = await datePicker.pickDate({ value: initialDate, minimumDate, maximumDate });
     if (pickedDate) onChange(pickedDate);

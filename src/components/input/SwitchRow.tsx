@@ -35,6 +35,7 @@ export function SwitchRow({ label, value, onChange, icon, hint }: SwitchRowProps
         </View>
       </Touchable>
       <Switch
+        accessible
         aria-label={label}
         accessibilityHint={hint}
         value={value}

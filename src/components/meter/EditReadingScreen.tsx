@@ -17,7 +17,6 @@ import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
 import { describeUnchangedTrailers } from '@/domain/rig/towingText';
 import { useGarage } from '@/hooks/useGarage';
-import { useRevalidation } from '@/hooks/useRevalidation';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useReadingSave } from './useReadingSave';
@@ -36,7 +35,6 @@ export function EditReadingScreen({ reading, rig }: EditReadingScreenProps): Rea
     resolver: zodResolver(createReadingFormSchema(adapters.locale, today)),
     defaultValues: { date: reading.date, ...formatMeterInputs(reading, formatter) },
   });
-  useRevalidation(form);
   const trailerNote = describeUnchangedTrailers(rigs, rig.id);
 
   return (

@@ -15,7 +15,6 @@ import type { Rig } from '@/domain/rig/rig';
 import { listLinkedTrailers } from '@/domain/rig/towing';
 import type { SaveHandler } from '@/hooks/useFormSubmission';
 import { useGarage } from '@/hooks/useGarage';
-import { useRevalidation } from '@/hooks/useRevalidation';
 import { useAdapters, useFormatter } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useReadingSave } from './useReadingSave';
@@ -50,7 +49,6 @@ export function useMeterUpdateForm(rig: Rig): MeterUpdateForm {
     resolver: zodResolver(createMeterUpdateSchema(context)),
     defaultValues: createMeterUpdateValues(context),
   });
-  useRevalidation(form);
 
   return {
     form,

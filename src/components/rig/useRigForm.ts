@@ -17,7 +17,6 @@ import type { DistanceUnit } from '@/domain/units';
 import type { SaveHandler, SaveResult } from '@/hooks/useFormSubmission';
 import { useTextContext } from '@/hooks/useGarage';
 import { useReadingConfirmation } from '@/hooks/useReadingConfirmation';
-import { useRevalidation } from '@/hooks/useRevalidation';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useUnitConversion } from './useUnitConversion';
@@ -47,7 +46,6 @@ export function useRigForm(savedRig: Rig | undefined): RigForm {
         : createBlankRigValues(settings.distanceUnit),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  useRevalidation(form);
 
   async function saveForm(input: RigInput): Promise<SaveResult | null> {
     const rig = { ...(savedRig ?? { id: adapters.createId(), createdAt: today }), ...input };

@@ -16,7 +16,6 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import type { SaveHandler, SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange } from '@/hooks/useGarage';
 import { useReminderSetup } from '@/hooks/useReminderSetup';
-import { useRevalidation } from '@/hooks/useRevalidation';
 import { useAdapters, useFormatter } from '@/hooks/useServices';
 
 export type TaskForm = UseFormReturn<TaskFormValues, unknown, TaskInput>;
@@ -43,7 +42,6 @@ export function useTaskForm(task: Task, statusContext: StatusContext): TaskFormS
     resolver: zodResolver(schema),
     defaultValues: createTaskFormValues(task, formatter),
   });
-  useRevalidation(form);
 
   async function confirmBaseline(input: TaskInput): Promise<boolean> {
     const message = getBaselineWarning(task, input, statusContext, formatter);

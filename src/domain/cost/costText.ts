@@ -1,5 +1,4 @@
 import type { TextContext } from '@/domain/textContext';
-import { formatList } from '@/utils/text';
 import type { CurrencyTotal } from './costTotals';
 
 export function sortHomeCurrencyFirst(
@@ -23,11 +22,11 @@ export function formatTotals(
   );
 }
 
-/** "2026, $110.50 and CAD 20.00": the spoken name of an element that shows `totals`. */
+/** "2026, $110.50, CAD 20.00": the spoken name of an element that shows `totals`. */
 export function describeTotals(
   label: string,
   totals: readonly CurrencyTotal[],
   context: TextContext,
 ): string {
-  return `${label}, ${formatList(formatTotals(totals, context))}`;
+  return [label, ...formatTotals(totals, context)].join(', ');
 }

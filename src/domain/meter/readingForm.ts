@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { calendarDateSchema } from '@/domain/fieldSchemas';
-import { createOptionalNumberSchema } from '@/domain/inputSchemas';
+import { createOptionalNumberSchema, createPastDateSchema } from '@/domain/inputSchemas';
 import type { CalendarDate } from '@/utils/calendarDate';
 import type { Formatter } from '@/utils/formatter';
 import type { NumberSeparators } from '@/utils/parseNumber';
@@ -33,9 +32,6 @@ export function createReadingFormSchema(
   separators: NumberSeparators,
   today: CalendarDate,
 ): z.ZodType<MeterValues & { date: CalendarDate }, MeterInputs & { date: CalendarDate }> {
-  const dateSchema = calendarDateSchema.refine(
-    (date) => date <= today,
-    'The date can’t be in the future',
-  );
+  const dateSchema = createPastDateSchema(today);
   return createMeterInputsSchema(separators).and(z.object({ date: dateSchema }));
 }

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { calendarDateSchema } from '@/domain/fieldSchemas';
-import { createRequiredTextSchema } from '@/domain/inputSchemas';
+import { createPastDateSchema, createRequiredTextSchema } from '@/domain/inputSchemas';
 import { RIG_SYSTEMS } from '@/domain/rig/rigSystem';
 import type { SeasonStartMonths } from '@/domain/season/season';
 import type { CalendarDate } from '@/utils/calendarDate';
@@ -75,9 +74,7 @@ export function createTaskFormSchema(
       system: z.enum(RIG_SYSTEMS),
       notes: z.string().trim(),
       cadences: cadencesSchema,
-      lastDoneDate: calendarDateSchema
-        .refine((date) => date <= today, 'This can’t be in the future')
-        .nullable(),
+      lastDoneDate: createPastDateSchema(today).nullable(),
     })
     .transform(({ cadences, ...fields }) => ({
       ...fields,

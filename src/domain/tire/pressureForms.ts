@@ -1,6 +1,10 @@
 import * as z from 'zod';
 
-import { createOptionalNumberSchema, createRequiredNumberSchema } from '@/domain/inputSchemas';
+import {
+  createOptionalNumberSchema,
+  createPastDateSchema,
+  createRequiredNumberSchema,
+} from '@/domain/inputSchemas';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { convertToPsi, getPressureRules, resolveEditedPsi } from './pressure';
 import type { PressureCheck, PressureCorrection } from './pressureChanges';
@@ -18,10 +22,6 @@ interface PressureCorrectionFormValues {
   pressure: string;
 }
 
-function createDateSchema(today: CalendarDate): z.ZodString {
-  return z.string().refine((date) => date <= today, 'Choose today or an earlier date');
-}
-
 /** The output omits each row whose pressure is blank. */
 export function createPressureCheckSchema({
   separators,
@@ -31,7 +31,7 @@ export function createPressureCheckSchema({
   const pressureSchema = createOptionalNumberSchema(separators, getPressureRules(unit));
   return z
     .object({
-      date: createDateSchema(today),
+      date: createPastDateSchema(today),
       cold: z.boolean(),
       rows: z.array(z.object({ tireId: z.string(), pressure: pressureSchema })),
     })
@@ -49,7 +49,7 @@ export function createPressureCorrectionSchema(
 ): z.ZodType<PressureCorrection, PressureCorrectionFormValues> {
   return z
     .object({
-      date: createDateSchema(today),
+      date: createPastDateSchema(today),
       cold: z.boolean(),
       pressure: createRequiredNumberSchema(
         separators,
