@@ -76,7 +76,8 @@ it('requires a name and one item, and clears each error on input', async () => {
   expect(screen.getByRole('alert', { name: 'Enter at least one step' })).toBeOnTheScreen();
 
   await enterText('Name', 'Arrival');
-  await enterText('Step 1', 'Chock the wheels');
+  await pressButton('Add step');
+  await enterText('Step 2', 'Chock the wheels');
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { Hint } from '@/components/common/Hint';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -12,6 +13,7 @@ import { createOptions } from '@/components/input/options';
 import { CHECKLIST_KIND_LABELS, type ChecklistTemplate } from '@/domain/checklist/checklist';
 import {
   createTemplateFormValues,
+  deleteTemplate,
   saveTemplate,
   templateFormSchema,
   type TemplateFormValues,
@@ -20,7 +22,7 @@ import type { Rig } from '@/domain/rig/rig';
 import type { SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange } from '@/hooks/useGarage';
 import { useAdapters } from '@/hooks/useServices';
-import { DeleteTemplateButton } from './DeleteTemplateButton';
+import { formatCount } from '@/utils/text';
 import { PresetPicker } from './PresetPicker';
 import { TemplateItemList } from './TemplateItemList';
 
@@ -61,6 +63,18 @@ export function TemplateFormScreen({ rig, template }: TemplateFormScreenProps): 
     </>
   );
 
+  const deleteButton = template && (
+    <DeleteButton
+      label="Delete checklist"
+      dialogTitle={`Delete “${template.name}”?`}
+      getDialogMessage={() =>
+        `This deletes the checklist and its ${formatCount(template.items.length, 'step')}. Its runs stay.`
+      }
+      change={(garage) => deleteTemplate(garage, template.id)}
+      successMessage="Checklist deleted"
+    />
+  );
+
   return (
     <Screen>
       <ScreenHeader title={template ? 'Edit checklist' : 'Add checklist'} exitButton="close" />
@@ -70,7 +84,7 @@ export function TemplateFormScreen({ rig, template }: TemplateFormScreenProps): 
             control={control}
             scrollProps={scrollProps}
             header={header}
-            footer={template && <DeleteTemplateButton template={template} />}
+            footer={deleteButton}
           />
         )}
       </KeyboardFooterLayout>

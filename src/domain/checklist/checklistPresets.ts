@@ -1,7 +1,7 @@
 import type { ChecklistKind } from './checklist';
 import { createFormItem, type TemplateFormValues } from './checklistTemplates';
 
-export interface ChecklistPreset {
+interface ChecklistPreset {
   name: string;
   kind: ChecklistKind;
   itemTexts: readonly string[];

@@ -16,7 +16,7 @@ export const templateFormSchema = z.object({
     }),
 });
 export type TemplateFormValues = z.infer<typeof templateFormSchema>;
-export type TemplateFormItem = TemplateFormValues['items'][number];
+type TemplateFormItem = TemplateFormValues['items'][number];
 
 /** Returns an item that gets its ID when the template is saved. */
 export function createFormItem(text = ''): TemplateFormItem {

@@ -1,6 +1,7 @@
 import type { ChecklistTemplate } from '@/domain/checklist/checklist';
 import type { Garage } from '@/domain/garage';
 import { hasDateCadence, hasSeasonCadence, type Task } from '@/domain/task/task';
+import { foldText } from '@/utils/foldText';
 import { type CopyRigs, isMeterUnavailable } from './taskCopy';
 
 type ExclusionReason = 'duplicate' | 'no_generator';
@@ -15,7 +16,7 @@ export type CopyCandidate = ({ task: Task } | { template: ChecklistTemplate }) &
 };
 
 function normalizeTitle(title: string): string {
-  return title.trim().replace(/\s+/g, ' ').toLowerCase();
+  return foldText(title).trim().replace(/\s+/g, ' ');
 }
 
 function listTaskCandidates(tasks: Task[], { sourceRig, targetRig }: CopyRigs): CopyCandidate[] {
