@@ -41,7 +41,7 @@ export function HandOverScreen({ rig }: HandOverScreenProps): ReactNode {
             hint={
               includesCosts
                 ? 'Receipts can show your address and card number.'
-                : 'Prices typed in a service, like “$12.99”, are left out too.'
+                : 'Prices you typed in notes, like “$12.99”, are left out too.'
             }
             value={includesCosts}
             onChange={setIncludesCosts}

@@ -1,5 +1,13 @@
 import { FULL_GARAGE } from '@test/backupHarness';
-import { buildGarage, buildServiceEntry, buildSettings, TODAY } from '@test/builders';
+import {
+  buildChecklistRun,
+  buildChecklistTemplate,
+  buildGarage,
+  buildServiceEntry,
+  buildSettings,
+  buildTask,
+  TODAY,
+} from '@test/builders';
 import { createFakeDevice } from '@test/fakes/fakeDevice';
 import { createEmptyGarage } from '@/domain/garage';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
@@ -33,9 +41,15 @@ describe('exportRig', () => {
   });
 
   it('redacts a price in free text if includesCosts is false', () => {
-    const serviceEntries = [buildServiceEntry({ parts: 'Filter $12.99', notes: 'Labor: 87.50' })];
+    const text = 'Filter $12.99';
+    const garage = buildGarage({
+      serviceEntries: [buildServiceEntry({ parts: text, notes: 'Labor: 87.50' })],
+      tasks: [buildTask({ notes: text })],
+      checklistTemplates: [buildChecklistTemplate({ items: [{ id: 'item-1', text, order: 0 }] })],
+      checklistRuns: [buildChecklistRun({ items: [{ text, done: true, note: text }] })],
+    });
 
-    const exported = exportRig(buildGarage({ serviceEntries }), 'rig-1', { includesCosts: false });
+    const exported = exportRig(garage, 'rig-1', { includesCosts: false });
 
     expect(JSON.stringify(exported)).not.toMatch(/12\.99|87\.50/);
   });

@@ -4,8 +4,8 @@ import {
   type GarageRecords,
   type IdGenerator,
 } from '@/domain/garage';
+import { redactCosts } from '@/domain/redaction';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
-import { redactCosts } from '@/domain/serviceBook/redaction';
 import { convertTaskSeasons } from '@/domain/settings/settingsChanges';
 
 export interface HandOverOptions {

@@ -13,7 +13,7 @@ import { getById } from '@/utils/records';
 import { type BookOptions, getBookRange, shouldIncludeReceipts } from './bookOptions';
 import { type DateRange, isInRange } from './dateRange';
 import { type LastDone, listLastDone } from './lastDone';
-import { redactCosts, redactVin } from './redaction';
+import { redactCosts, redactVin } from '@/domain/redaction';
 
 export interface ServiceHistory {
   entries: ServiceEntry[];

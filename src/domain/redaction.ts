@@ -26,8 +26,8 @@ function transformEntryText(entry: ServiceEntry, transform: TextTransform): Serv
   };
 }
 
-/** Applies `transform` to every free-text field that the book prints. */
-function transformPrintedText(records: GarageRecords, transform: TextTransform): GarageRecords {
+/** Applies `transform` to every free-text field of a service book or a hand-over file. */
+function transformFreeText(records: GarageRecords, transform: TextTransform): GarageRecords {
   return {
     ...records,
     rigs: records.rigs.map((rig) => ({
@@ -37,14 +37,31 @@ function transformPrintedText(records: GarageRecords, transform: TextTransform):
       model: transform(rig.model),
     })),
     serviceEntries: records.serviceEntries.map((entry) => transformEntryText(entry, transform)),
-    tasks: records.tasks.map((task) => ({ ...task, title: transform(task.title) })),
+    tasks: records.tasks.map((task) => ({
+      ...task,
+      title: transform(task.title),
+      notes: transform(task.notes),
+    })),
     tires: records.tires.map((tire) => ({
       ...tire,
       position: transform(tire.position),
       brand: transform(tire.brand),
       size: transform(tire.size),
     })),
-    checklistRuns: records.checklistRuns.map((run) => ({ ...run, name: transform(run.name) })),
+    checklistTemplates: records.checklistTemplates.map((template) => ({
+      ...template,
+      name: transform(template.name),
+      items: template.items.map((item) => ({ ...item, text: transform(item.text) })),
+    })),
+    checklistRuns: records.checklistRuns.map((run) => ({
+      ...run,
+      name: transform(run.name),
+      items: run.items.map((item) => ({
+        ...item,
+        text: transform(item.text),
+        note: transform(item.note),
+      })),
+    })),
   };
 }
 
@@ -56,7 +73,7 @@ export function redactVin(records: GarageRecords, vin: string): GarageRecords {
 
   const variants = [characters, characters.slice(-SHORT_VIN_LENGTH)];
   const pattern = new RegExp(variants.map((variant) => variant.join('[ ./-]?')).join('|'), 'gi');
-  return transformPrintedText(clearedRecords, (text) => text.replace(pattern, REDACTED_TEXT));
+  return transformFreeText(clearedRecords, (text) => text.replace(pattern, REDACTED_TEXT));
 }
 
 function redactEntryCost(entry: ServiceEntry): ServiceEntry {
@@ -80,7 +97,7 @@ export function redactCosts(records: GarageRecords): GarageRecords {
   const currencyLast = String.raw`${AMOUNT} ?(?:[$€£¥]|(?:${names})\b)(?! ?\d)`;
   const pattern = new RegExp(`${currencyFirst}|${currencyLast}`, 'gi');
 
-  const result = transformPrintedText(records, (text) =>
+  const result = transformFreeText(records, (text) =>
     text.replace(pattern, REDACTED_TEXT).replace(LABELED_AMOUNT, `$1${REDACTED_TEXT}`),
   );
   return { ...result, serviceEntries: result.serviceEntries.map(redactEntryCost) };
