@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import {
   chooseFile,
@@ -9,24 +9,20 @@ import {
   test,
 } from './preview';
 
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
-
 test('an imported spreadsheet’s totals appear under Costs', async ({ page }) => {
   await page.goto('/rigs/new');
   await enterText(page, 'Name', 'Cougar');
   await enterText(page, /odometer/i, '5000');
   await getButton(page, 'Save').click();
   await getButton(page, /^Cougar,/).click();
-  await openTab(page, 'Log');
+  await page.getByRole('tab', { name: 'Log' }).click();
 
   await getButton(page, /^Import/).click();
   await chooseFile(page, 'Choose file', 'test/fixtures/csv/spreadsheet-us.csv');
   await getButton(page, 'Import 3 entries').click();
   await getButton(page, 'View log').click();
   await expect(getVisibleText(page, 'Repacked bearings')).toBeVisible();
-  await openTab(page, 'Costs');
+  await page.getByRole('tab', { name: 'Costs' }).click();
 
   await expect(page.getByRole('group', { name: 'All time, $334.97' })).toBeVisible();
 });

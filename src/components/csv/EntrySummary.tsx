@@ -11,6 +11,9 @@ import { useTextContext } from '@/hooks/useGarage';
 import type { Formatter } from '@/utils/formatter';
 import { formatList } from '@/utils/text';
 
+/** In points. A long total gets its own line instead of wrapping between digits. */
+const FIGURE_CHARACTER_WIDTH = 15;
+
 interface EntrySummaryProps {
   entries: readonly Pick<ServiceEntry, 'date' | 'costCents' | 'currency'>[];
 }
@@ -36,12 +39,12 @@ export function EntrySummary({ entries }: EntrySummaryProps): ReactNode {
 
   return (
     <CardContent>
-      <Columns>
+      <Columns minColumnWidth={mainTotal.length * FIGURE_CHARACTER_WIDTH}>
         <Figure label="Entries" value={formatter.formatNumber(entries.length)} />
         <Figure
           label="Total"
           value={mainTotal}
-          note={otherTotals.length > 0 ? `and ${formatList(otherTotals)}` : null}
+          note={otherTotals.length > 0 ? `plus ${formatList(otherTotals)}` : null}
         />
       </Columns>
       {dateRange ? <Hint>{dateRange}</Hint> : null}

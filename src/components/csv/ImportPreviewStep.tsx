@@ -8,8 +8,8 @@ import { Hint } from '@/components/common/Hint';
 import { JobFooter } from '@/components/common/JobFooter';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { describeMissingColumn } from '@/domain/csv/importText';
-import { formatCount } from '@/utils/text';
+import { describeMissingColumn, formatEntryCount } from '@/domain/csv/importText';
+import { useFormatter } from '@/hooks/useServices';
 import { ColumnRolesSection } from './ColumnRolesSection';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { EntrySummary } from './EntrySummary';
@@ -21,6 +21,7 @@ import type { ImportStepProps } from './useCsvImport';
 const FIRST_ENTRY_COUNT = 3;
 
 export function ImportPreviewStep({ csvImport, draft }: ImportStepProps): ReactNode {
+  const formatter = useFormatter();
   const { job, pickFile, updateDraft, importEntries } = csvImport;
   const { file, rig, choices } = draft;
   const { dateQuestion, newEntries, errors, duplicates } = draft.preview;
@@ -107,9 +108,7 @@ export function ImportPreviewStep({ csvImport, draft }: ImportStepProps): ReactN
       <JobFooter job={job}>
         <Hint align="center">{getFooterHint()}</Hint>
         <Button
-          label={
-            canImport ? `Import ${formatCount(newEntries.length, 'entry', 'entries')}` : 'Import'
-          }
+          label={canImport ? `Import ${formatEntryCount(newEntries.length, formatter)}` : 'Import'}
           isDisabled={!canImport}
           onPress={importEntries}
         />

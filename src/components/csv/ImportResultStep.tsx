@@ -7,16 +7,18 @@ import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { JobFooter } from '@/components/common/JobFooter';
 import { ScreenScrollView } from '@/components/common/Screen';
-import { formatCount } from '@/utils/text';
+import { formatEntryCount } from '@/domain/csv/importText';
+import { useFormatter } from '@/hooks/useServices';
 import { EntrySummary } from './EntrySummary';
 import type { ImportStepProps } from './useCsvImport';
 
 export function ImportResultStep({ csvImport, draft }: ImportStepProps): ReactNode {
+  const formatter = useFormatter();
   const { rig, preview } = draft;
   const { vehicleNames, vehicleName } = preview.selection;
   const nextVehicleName =
     vehicleNames[vehicleNames.indexOf(vehicleName) + 1] ?? vehicleNames[0] ?? '';
-  const title = `Imported ${formatCount(preview.newEntries.length, 'entry', 'entries')}`;
+  const title = `Imported ${formatEntryCount(preview.newEntries.length, formatter)}`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

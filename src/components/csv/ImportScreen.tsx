@@ -12,7 +12,7 @@ import { ImportStartStep } from './ImportStartStep';
 import { NoRigsScreen } from './NoRigsScreen';
 import { useCsvImport } from './useCsvImport';
 
-const TITLE = 'Import service history';
+const TITLE = 'Import history';
 
 interface ImportStepsProps {
   defaultRig: Rig;

@@ -11,14 +11,14 @@ const COST_PER_DISTANCE = /(cost|price) *\/ *(miles?|mi|km)/i;
 
 /** The first match gives a header its role. Of two columns with one role, the earlier rule wins. */
 const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
-  ['labeledNote', /\b(next|due|interval|remind\w*|expir\w*|since|trip|per|each|rate|warranty)\b/],
+  ['labeledNote', /\b(next|due|interval|remind\w*|expir\w*|since|trip|per|each|rate)\b|^warranty/],
   [
     'labeledNote',
     /\b(running|cumulative|balance|ytd|to date|estimated?|budget|unit (price|cost))\b/,
   ],
   ['labeledNote', /\b((labou?r|engine|work|man) (hours|hrs|time)|paid (by|with)|phone|address)\b/],
   ['parts', /^parts? (#|no|numbers?)$/],
-  ['labeledNote', /#|\b(no|number|id|order|qty|quantity|method|status)\b/],
+  ['labeledNote', /#|\bno$|\b(number|id|order|qty|quantity|method|status)\b/],
   ['distanceUnit', /^(distance|odometer|odo|mileage) units?$/],
   ['currency', /^(currency( code)?|wahrung|devise|moneda)$/],
   ['vehicle', /^(vehicle|rig|car|rv|fahrzeug|vehicule|vehiculo)( name)?$/],
@@ -30,7 +30,10 @@ const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
   ['genHours', /\b(gen|generator|genset) (hours|hrs|hr|meter)\b/],
   ['genHours', /\b(hours|hrs|hour meter|betriebsstunden)\b/],
   ['odometer', /^(distance( towed)?|(meter )?reading)$/],
-  ['cost', /^(grand )?total( (cost|price|amount|paid|spent))?( (?!tax)\w{3})?$|^(gesamt|summe)/],
+  [
+    'cost',
+    /^(grand |invoice )?total( (cost|price|amount|paid|spent))?( (?!tax)\w{3})?$|^(gesamt|summe)/,
+  ],
   ['cost', /\bparts (and )?labou?r\b|\b(incl?|including|with|after) (tax|vat|gst)\b/],
   ['costPart', /\b(labou?r|tax|vat|gst|shipping)\b/],
   ['costPart', /^(?=.*\b(parts?|materials?|supplies)\b).*\b(costs?|price|total|amount)\b/],

@@ -1,4 +1,5 @@
 import { DISTANCE_UNIT_LABELS } from '@/domain/units';
+import type { Formatter } from '@/utils/formatter';
 import { formatCount, formatList } from '@/utils/text';
 import { quoteCell } from './cells/textCell';
 import { type ColumnRole, listColumnIndexes } from './columnRole';
@@ -7,6 +8,11 @@ import type { RowSelection } from './importChoices';
 import type { ImportPreview, ImportTarget } from './importPreview';
 
 type Columns = Pick<TableBlock, 'headers' | 'columnRoles'>;
+
+/** Returns "1 entry" or "1,200 entries". */
+export function formatEntryCount(count: number, formatter: Formatter): string {
+  return `${formatter.formatNumber(count)} ${count === 1 ? 'entry' : 'entries'}`;
+}
 
 /** Returns why no row can be read under `columnRoles`, or `null` if rows can be. */
 export function describeMissingColumn(columnRoles: readonly ColumnRole[]): string | null {

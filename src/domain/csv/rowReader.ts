@@ -2,7 +2,7 @@ import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import type { DistanceUnit } from '@/domain/units';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { UserFacingError } from '@/utils/errors';
-import type { DateOrder } from './cells/dateCell';
+import { type DateOrder, isDateCell } from './cells/dateCell';
 import { listColumnIndexes } from './columnRole';
 import { createCostReader } from './columns/costColumns';
 import { createDateColumn, type DateQuestion } from './columns/dateColumn';
@@ -37,6 +37,15 @@ const DEFAULT_DESCRIPTION = 'Service';
 /** Two adjacent cells that were one number, such as $1,212.35 without quotes. */
 const SPLIT_NUMBER = /^\D*[\d.]+,\d{2,3}(\.\d+)?$/;
 
+/** Two stray quotes enclose the rows between them in one cell. */
+function containsRow(cell: string): boolean {
+  const [, ...furtherLines] = cell.split('\n');
+  return furtherLines.some((line) => {
+    const fields = line.split(/[,;\t|]/);
+    return fields.length > 1 && fields.some(isDateCell);
+  });
+}
+
 export function createRowReader(table: CsvTable, options: RowReaderOptions): RowReader {
   const { question, readDate } = createDateColumn(table, options.dateOrder, options.today);
   const readCost = createCostReader(table, options.homeCurrency);
@@ -44,6 +53,7 @@ export function createRowReader(table: CsvTable, options: RowReaderOptions): Row
   const readGenHours = createGenHoursReader(table);
   const readText = createTextReader(table);
   const numberIndexes = listColumnIndexes(table.columnRoles, 'cost', 'costPart', 'odometer');
+  const descriptionIndex = table.columnRoles.indexOf('description');
 
   function hasShiftedCells(row: CsvRow): boolean {
     if (row.cells.length <= table.headers.length) return false;
@@ -59,6 +69,11 @@ export function createRowReader(table: CsvTable, options: RowReaderOptions): Row
     if (hasShiftedCells(row)) {
       throw new UserFacingError(
         'It has more cells than there are headings. Look for a stray separator or quotation mark.',
+      );
+    }
+    if (!table.isVerbatim && containsRow(getCell(row, descriptionIndex))) {
+      throw new UserFacingError(
+        'Its description runs into the rows below it. Look for a stray quotation mark.',
       );
     }
     const date = readDate(row);

@@ -77,6 +77,7 @@ describe('cost columns', () => {
     ['Parts,Labor,Total', '40,60,108.25', 10_825],
     ['Parts,Labor,Total', '40,60,', 10_000],
     ['Price,Qty,Total', '5,4,20', 2000],
+    ['Amount,Invoice total', '10,11', 1100],
     ['Paid,Price', 'yes,20', 2000],
   ])('reads %s "%s" as %i cents', async (headers, cells, costCents) => {
     const { newEntries } = await previewCsv([`Date,Work,${headers}`, `2024-04-05,Brakes,${cells}`]);
@@ -140,6 +141,12 @@ describe('rows', () => {
       expect(errors).toEqual([{ rowNumber: 2, message: expect.stringContaining('more cells') }]);
     },
   );
+
+  it('reports two stray quotes that enclose a row', async () => {
+    const { errors } = await previewCsv([HEADER, '2024-04-05,"Tires,10', '2024-04-06,Hose 5",2']);
+
+    expect(errors).toEqual([{ rowNumber: 2, message: expect.stringContaining('quotation mark') }]);
+  });
 
   it('skips fill-ups and expense categories', async () => {
     const { newEntries, selection } = await previewCsv([
