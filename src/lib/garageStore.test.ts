@@ -1,4 +1,4 @@
-import { buildGarage, buildRig } from '@test/builders';
+import { buildGarage, buildRig, buildSettings } from '@test/builders';
 import { createFakeDevice } from '@test/fakes/fakeDevice';
 import fullBackup from '@test/fixtures/backup/version-1.json';
 import storeFixture from '@test/fixtures/store/version-1.json';
@@ -36,6 +36,15 @@ it('refuses a record that the next load would reject', async () => {
   await expect(store.commitChange(addRig({ ...buildRig(), odometer: NaN }))).rejects.toThrow();
 
   expect(device.storage.values.size).toBe(0);
+});
+
+it('refuses settings that the next load would reject', async () => {
+  const { store } = await createLoadedStore();
+  const settings = buildSettings({ reminderHour: 24 });
+
+  await expect(store.commitChange((garage) => ({ ...garage, settings }))).rejects.toThrow(
+    'reminderHour',
+  );
 });
 
 it('refuses a commit after a failed load', async () => {

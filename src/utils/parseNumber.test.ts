@@ -18,7 +18,7 @@ it.each([
   expect(parseNumber(text, separators, 2)).toBe(expected);
 });
 
-it.each(['', '.', '-', '12abc', '1e5', '1,2,3', '1.2.3', '12.345', '0,125', '1234,567'])(
+it.each(['', '.', '-', '12abc', '1e5', '1.e5', '1,2,3', '1.2.3', '12.345', '0,125', '1234,567'])(
   'rejects "%s"',
   (text) => {
     expect(parseNumber(text, US, 2)).toBeNull();

@@ -72,6 +72,14 @@ describe('importRig', () => {
     expect(JSON.stringify(garage)).not.toMatch(/"(?!id-)[a-z]+-\d"|"deleted-/);
   });
 
+  it('clears a towVehicleId in the file, which could match a rig of the buyer', () => {
+    const rigs = [{ ...rigGarage.rigs[0], towVehicleId: 'rig-1' }];
+
+    const garage = importRig(emptyGarage, { ...rigGarage, rigs }, createId);
+
+    expect(garage.rigs[0].towVehicleId).toBeNull();
+  });
+
   it('keeps the links between records', () => {
     const garage = importRig(emptyGarage, rigGarage, createId);
 

@@ -68,3 +68,31 @@ it('lists the finished runs of one rig, newest first', () => {
     finishedRuns: [{ id: 'newer' }, { id: 'older' }],
   });
 });
+
+describe('the run of another template', () => {
+  const otherRun = buildChecklistRun({ id: 'other-run', templateId: 'template-2' });
+  const garage = buildGarage({
+    checklistTemplates: [buildChecklistTemplate()],
+    checklistRuns: [otherRun],
+  });
+
+  it('does not block a new run', () => {
+    expect(startRun(garage, RUN_FIELDS).checklistRuns).toHaveLength(2);
+  });
+
+  it('is unchanged when an item is toggled', () => {
+    const { checklistRuns } = toggleRunItem(startRun(garage, RUN_FIELDS), FIRST_ITEM_KEY);
+
+    expect(checklistRuns[0]).toBe(otherRun);
+  });
+
+  it('remains when a run is discarded', () => {
+    expect(discardRun(startRun(garage, RUN_FIELDS), 'run-1').checklistRuns).toEqual([otherRun]);
+  });
+
+  it('does not count as the last finished run', () => {
+    const overview = getChecklistOverview(finishRun(garage, otherRun.id, NOW), 'rig-1');
+
+    expect(overview.templateSummaries[0].lastFinishedRun).toBeUndefined();
+  });
+});

@@ -76,3 +76,18 @@ it('builds the rig by year table with totals in both directions', () => {
     ['2024', [[], [10_000], [10_000]]],
   ]);
 });
+
+describe('with entries that are not in date order', () => {
+  const dates = ['2025-01-01', '2024-01-01', '2026-01-01'];
+  const entries = dates.map((date) => buildServiceEntry({ date, costCents: 1 }));
+
+  it('lists the year totals oldest first', () => {
+    expect(listYearTotals(entries).map((total) => total.year)).toEqual([2024, 2025, 2026]);
+  });
+
+  it('lists the table columns newest first', () => {
+    const columns = buildCostColumns([buildRig()], listYearTotals(entries));
+
+    expect(columns.map((column) => column.label)).toEqual(['All time', '2026', '2025', '2024']);
+  });
+});

@@ -25,14 +25,20 @@ it.each(['2024-04-06,1000,Oil change,80', '2024-04-05,,Oil change,80', '2024-04-
   },
 );
 
-it('marks a match whose cost differs', async () => {
-  const preview = await previewCsv([HEADER, '2024-04-05,1000,Oil change,95'], { existingEntries });
+it.each(['95', '€80'])('marks a match whose cost differs, at %s', async (cost) => {
+  const preview = await previewCsv([HEADER, `2024-04-05,1000,Oil change,${cost}`], {
+    existingEntries,
+  });
 
   expect(preview).toMatchObject({ newEntries: [], duplicates: [{ hasDifferentCost: true }] });
 });
 
 it('keeps two identical rows as two entries', async () => {
   expect((await previewCsv([HEADER, ROW, ROW])).newEntries).toHaveLength(2);
+});
+
+it('imports the second of two identical rows if the log has one', async () => {
+  expect((await previewCsv([HEADER, ROW, ROW], { existingEntries })).newEntries).toHaveLength(1);
 });
 
 it('matches an entry to one row only, preferring the row with its cost', async () => {

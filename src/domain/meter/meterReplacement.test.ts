@@ -70,12 +70,15 @@ it('moves the baselines when the first reading of the new meter is corrected', (
   });
 });
 
-it('reverts the replacement when its reading is corrected to follow the old meter', () => {
-  const result = saveOdometer(replacedGarage, 'first', 88_100);
+it.each([88_000, 88_100])(
+  'reverts the replacement when its reading is corrected to %i',
+  (odometer) => {
+    const result = saveOdometer(replacedGarage, 'first', odometer);
 
-  expect(getMeterCadence(result)).toMatchObject({ dueReading: 90_000 });
-  expect(result.meterReadings[1]).toMatchObject({ replacedOdometer: null });
-});
+    expect(getMeterCadence(result)).toMatchObject({ dueReading: 90_000 });
+    expect(result.meterReadings[1]).toMatchObject({ replacedOdometer: null });
+  },
+);
 
 it('reverts the replacement when its only reading is deleted', () => {
   expect(deleteReading(replacedGarage, 'first').tasks).toMatchObject([
@@ -88,4 +91,48 @@ it('moves the replacement to the next reading when its first reading is deleted'
 
   expect(result.meterReadings[1]).toMatchObject({ odometer: 500, replacedOdometer: 88_000 });
   expect(getMeterCadence(result)).toMatchObject({ dueReading: 2000 });
+});
+
+it('reverts a deleted replacement if the next reading follows the old meter', () => {
+  const result = deleteReading(saveOdometer(replacedGarage, 'second', 88_500), 'first');
+
+  expect(getMeterCadence(result)).toMatchObject({ dueReading: 90_000 });
+});
+
+it('keeps the offset of the first replacement when the second is reverted', () => {
+  const twiceReplaced = saveOdometer(saveOdometer(replacedGarage, 'second', 500), 'third', 10);
+
+  expect(deleteReading(twiceReplaced, 'third').tasks).toEqual(replacedGarage.tasks);
+});
+
+it.each([
+  ['manually', { lastDoneMeter: 300, baselineServiceId: null }],
+  ['by a service', { lastDoneMeter: 0, baselineServiceId: 'service-2' }],
+])('keeps a baseline set %s on the new meter when its first reading is corrected', (_, fields) => {
+  const tasks = [{ ...task, ...fields }];
+
+  expect(saveOdometer({ ...replacedGarage, tasks }, 'first', 12).tasks).toBe(tasks);
+});
+
+it('keeps the replacement when its first reading was a mistake', () => {
+  const input = buildMeterReading({ id: 'second', odometer: 12 });
+
+  const result = saveReading(saveOdometer(garage, 'first', 120), input, { odometer: 'mistake' });
+
+  expect(getMeterCadence(result)).toMatchObject({ dueReading: 2012 });
+});
+
+it('records no replacement for a jump', () => {
+  expect(saveOdometer(garage, 'jump', 188_000).tasks).toBe(garage.tasks);
+});
+
+it('keeps the replacement of an hour meter when its first reading is corrected', () => {
+  const reading = buildMeterReading({ genHours: 0, replacedGenHours: 312 });
+
+  const result = saveReading(buildGarage({ meterReadings: [reading] }), {
+    ...reading,
+    genHours: 2,
+  });
+
+  expect(result.meterReadings).toMatchObject([{ genHours: 2, replacedGenHours: 312 }]);
 });

@@ -32,3 +32,7 @@ it('reads each meter from the latest reading that has it', () => {
 
   expect(getRigMeters(readings, rig)).toEqual({ odometer: 300, genHours: 7 });
 });
+
+it('treats a reading of 0 hours as a value', () => {
+  expect(getRigMeters([buildMeterReading({ genHours: 0 })], rig).genHours).toBe(0);
+});

@@ -56,6 +56,13 @@ describe('task reminders', () => {
     expect(getPlan({ tasks: [{ ...dateTask, ...fields }] })).toEqual([]);
   });
 
+  it('keeps the soonest reminder ahead of 60 for more urgent tasks', () => {
+    const overdueTasks = Array(60).fill(buildTask({ fixedDueDate: '2026-06-14' }));
+    const tasks = [...overdueTasks, buildTask({ id: 'soonest', fixedDueDate: '2026-06-16' })];
+
+    expect(getPlan({ tasks })[0]).toMatchObject({ taskId: 'soonest' });
+  });
+
   it('keeps the soonest 60 across both kinds of reminder', () => {
     const dateTasks = Array.from({ length: 80 }, (_, index) =>
       buildTask({
@@ -96,6 +103,22 @@ describe('meter reading reminders', () => {
     };
 
     expect(getFireDates(getPlan(fields, '2026-10-20'))[0]).toBe('2026-10-31');
+  });
+
+  it('counts from the later reading if tasks run on both meters', () => {
+    const fields = {
+      rigs: [buildRig({ hasGenerator: true })],
+      tasks: [meterTask, { ...meterTask, meterKind: 'genHours' }],
+      meterReadings,
+    };
+
+    expect(getFireDates(getPlan(fields, '2026-10-01'))[0]).toBe('2026-10-31');
+  });
+
+  it('plans none for a rig when the only meter task belongs to another', () => {
+    const rigs = [buildRig(), buildRig({ id: 'rig-2' })];
+
+    expect(getPlan({ rigs, tasks: [meterTask] })).toMatchObject(Array(4).fill({ rigId: 'rig-1' }));
   });
 
   it.each([

@@ -31,6 +31,12 @@ it('keeps the current meter after a back-dated service', () => {
   expect(getOdometer(logService(garage, { date: '2019-03-01', odometer: 9000 }))).toBe(44_600);
 });
 
+it('stores only the reading of a back-dated service if the rig already has one', () => {
+  const { meterReadings } = logService(garage, { date: '2019-03-01', odometer: 9000 });
+
+  expect(meterReadings.map((reading) => reading.odometer)).toEqual([44_600, 9000]);
+});
+
 it('appends no reading for a service without meter values', () => {
   expect(logService(garage, { taskIds: [] }).meterReadings).toBe(garage.meterReadings);
 });
@@ -50,10 +56,36 @@ it('gives a linked task a full interval on a meter that the service replaced', (
   ]);
 });
 
+it('gives a linked task a full interval on a meter that an edit marks as replaced', () => {
+  const result = editService(
+    logged,
+    { odometer: 0 },
+    { decreaseCauses: { odometer: 'replacement' } },
+  );
+
+  expect(result.tasks).toMatchObject([{ lastDoneMeter: 0, meterOffset: 0 }]);
+});
+
 it('updates the reading of an edited service', () => {
   const result = editService(logged, { date: '2026-06-10', odometer: 44_900 });
 
   expect(result.meterReadings.slice(1)).toMatchObject([{ date: '2026-06-10', odometer: 44_900 }]);
+});
+
+it('moves the reading when an edit changes only the date', () => {
+  expect(editService(logged, { date: '2026-06-10' }).meterReadings[1].date).toBe('2026-06-10');
+});
+
+it('finds the reading of an edited service by serviceId, whatever its own ID', () => {
+  const meterReadings = [{ ...logged.meterReadings[1], id: 'imported' }];
+
+  const result = editService({ ...logged, meterReadings }, { odometer: 45_200 });
+
+  expect(result.meterReadings).toMatchObject([{ id: 'imported', odometer: 45_200 }]);
+});
+
+it('keeps an odometer baseline when an edit changes only the hours', () => {
+  expect(editService(logged, { genHours: 312 }).tasks).toBe(logged.tasks);
 });
 
 it('removes the reading when an edit clears the meters', () => {

@@ -1,4 +1,11 @@
-import { buildGarage, buildMeterReading, buildRig, buildTask, TODAY } from '@test/builders';
+import {
+  buildGarage,
+  buildMeterReading,
+  buildRig,
+  buildSettings,
+  buildTask,
+  TODAY,
+} from '@test/builders';
 import { GERMAN_LOCALE, US_LOCALE } from '@test/locales';
 import { logService } from '@test/serviceChanges';
 import { createFormatter } from '@/utils/formatter';
@@ -51,6 +58,14 @@ describe('initial values', () => {
     expect(values).toMatchObject({ odometer: expected, genHours: '' });
   });
 
+  it('take the currency of Settings', () => {
+    const canadianGarage = buildGarage({ settings: buildSettings({ currency: 'CAD' }) });
+
+    const values = createNewServiceValues('service-1', { ...context, garage: canadianGarage });
+
+    expect(values.currency).toBe('CAD');
+  });
+
   it('link only tasks of the rig, and take the system of the first', () => {
     const taskIds = ['deleted', 'other-rig', 'propane', 'propane'];
 
@@ -92,6 +107,13 @@ describe('validation', () => {
     ['two fields at once', { cost: '12abc', taskIds: ['task-1'] }, ['cost', 'odometer']],
   ])('rejects %s', (_, fields, expectedFieldNames) => {
     expect(parseForm(fields).error.issues.map(({ path }) => path[0])).toEqual(expectedFieldNames);
+  });
+
+  it('accepts an unchanged date that a change of time zone put in the future', () => {
+    const date = '2026-06-16';
+    const schema = createServiceFormSchema(logService(garage, { date }), US_LOCALE, TODAY);
+
+    expect(schema.safeParse(buildValues({ date })).success).toBe(true);
   });
 
   it.each([

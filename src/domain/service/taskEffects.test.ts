@@ -45,6 +45,15 @@ describe('a new service', () => {
   });
 
   it.each([
+    ['dated on lastDoneDate', { ...METER_TASK, lastDoneDate: TODAY }],
+    ['read at lastDoneMeter', { ...METER_TASK, lastDoneDate: null }],
+  ])('sets the baseline if it is %s', (_, taskFields) => {
+    const { tasks } = logService(buildTaskGarage(taskFields), { odometer: 40_000 });
+
+    expect(tasks[0].baselineServiceId).toBe('service-1');
+  });
+
+  it.each([
     ['2026-08-27', '2026-fall', '2027-09-01'],
     ['2026-09-03', '2026-fall', '2027-09-01'],
     ['2026-12-05', '2026-winter', '2027-09-01'],
@@ -103,6 +112,12 @@ describe('an edit', () => {
       lastDoneMeter: 42_500,
       baselineServiceId: 'service-2',
     });
+  });
+
+  it('does not move the baseline to a later service that is not linked', () => {
+    const garage = logService(logged, { id: 'service-2', taskIds: [] });
+
+    expect(editService(garage, { date: '2026-05-20' }).tasks[0].lastDoneDate).toBe('2026-05-20');
   });
 
   it('completes a newly linked task', () => {

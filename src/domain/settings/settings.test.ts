@@ -34,3 +34,19 @@ it('keeps the tasks when the start months are saved unchanged', () => {
     updateSettings(garage, { seasonStartMonths: { ...DEFAULT_START_MONTHS.north } }).tasks,
   ).toBe(garage.tasks);
 });
+
+it('derives lastSeasonDone again when a single start month changes', () => {
+  const seasonStartMonths = { ...DEFAULT_START_MONTHS.north, fall: 10 };
+
+  const { tasks } = updateSettings(buildGarage({ tasks: [seasonTask] }), { seasonStartMonths });
+
+  expect(tasks[0].lastSeasonDone).toBe('2025-summer');
+});
+
+it('clears the lastSeasonDone of a task with no lastDoneDate when the start months change', () => {
+  const garage = buildGarage({ tasks: [{ ...seasonTask, lastDoneDate: null }] });
+
+  const { tasks } = updateSettings(garage, { seasonStartMonths: DEFAULT_START_MONTHS.south });
+
+  expect(tasks[0].lastSeasonDone).toBeNull();
+});

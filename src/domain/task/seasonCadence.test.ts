@@ -41,6 +41,10 @@ it.each([
   expect(getCadence(buildFallGarage({ lastSeasonDone }), doneDate)).toMatchObject({ dueDate });
 });
 
+it('treats a blank lead as 0', () => {
+  expect(getCadence(buildFallGarage({ seasonLeadDays: null }), '2026-08-31')?.status).toBe('ok');
+});
+
 it('is due in the first selected season after the last one done', () => {
   const garage = buildFallGarage({ seasons: ['fall', 'spring'] });
 

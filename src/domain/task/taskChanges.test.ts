@@ -44,6 +44,20 @@ describe('saveTask', () => {
     expect(editTask(skippedTask, { meterKind: 'genHours' })?.meterOffset).toBe(0);
   });
 
+  it('keeps the baseline service when the meter cadence is removed', () => {
+    const fields = { meterKind: null, meterInterval: null, lastDoneMeter: null };
+
+    expect(editTask(skippedTask, fields)?.baselineServiceId).toBe('service-1');
+  });
+
+  it('keeps a skip that was stored after the editor opened', () => {
+    const staleTask: Task = { ...skippedTask, lastSeasonDone: '2024-fall' };
+
+    const { tasks } = saveTask(buildGarage({ tasks: [skippedTask] }), staleTask, staleTask);
+
+    expect(tasks).toEqual([skippedTask]);
+  });
+
   it('clears lastSeasonDone with the date', () => {
     expect(editTask(skippedTask, { lastDoneDate: null })?.lastSeasonDone).toBeNull();
   });

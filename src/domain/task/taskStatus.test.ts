@@ -40,6 +40,20 @@ describe('a meter cadence', () => {
     expect(evaluateTask(fields, TODAY, { odometer: 0.3 }).status).toBe('overdue');
   });
 
+  it('has no floating-point error at the start of the lead window', () => {
+    const fields = { lastDoneMeter: 0, meterInterval: 1.1, meterLead: 0.3 };
+
+    expect(evaluateTask(fields, TODAY, { odometer: 0.8 }).status).toBe('due_soon');
+  });
+
+  it('omits a due reading that a meter replacement made negative', () => {
+    const fields = { meterInterval: 5000, lastDoneMeter: 0, meterOffset: 6000 };
+
+    const taskStatus = evaluateTask(fields, TODAY, { odometer: 0 });
+
+    expect(describeTaskStatus(taskStatus, textContext)).toBe('1,000 mi overdue');
+  });
+
   it('treats a baseline and a reading of 0 as values', () => {
     const taskStatus = evaluateTask({ meterInterval: 2000, lastDoneMeter: 0 }, TODAY, {
       odometer: 0,
@@ -116,6 +130,12 @@ describe('combined cadences', () => {
       expect(describeTaskStatus(taskStatus, textContext)).toBe(expectedText);
     },
   );
+
+  it('name the earliest due date, even if its cadence is the less urgent', () => {
+    const taskStatus = evaluateTask({ seasons: ['winter'], fixedDueDate: '2026-08-01' });
+
+    expect(describeSchedule(taskStatus, textContext)).toBe('Due Aug 1, 2026');
+  });
 
   it('summarize the known due value and the missing input', () => {
     const taskStatus = evaluateTask({ ...intervals, lastDoneMeter: 30_000 });

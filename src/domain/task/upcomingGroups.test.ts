@@ -58,3 +58,10 @@ it('lists a task with a date and a meter once, under its month', () => {
 
   expect(describeGroups([fields])).toEqual(['May 2027: Due May 9, 2027 or in 1,000 mi']);
 });
+
+it('orders months by date, even if a later task has the worse status', () => {
+  expect(describeGroups([{ seasons: ['winter'] }, { fixedDueDate: '2026-08-01' }])).toEqual([
+    'August 2026: Due Aug 1, 2026',
+    'December 2026: Not logged yet · due Dec 1, 2026',
+  ]);
+});

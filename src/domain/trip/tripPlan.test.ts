@@ -56,6 +56,11 @@ describe('tasks', () => {
       { distance: 1 },
     ],
     ['undetermined: Not logged yet · due Dec 1, 2026', { seasons: ['winter'] }, {}],
+    [
+      'undetermined: Not logged yet · due Mar 1, 2027',
+      { ...odometerTask, meterLead: 500, seasons: ['spring'] },
+      { distance: 1 },
+    ],
     ['undetermined: Add when it is due', {}, {}],
   ])('reports "%s"', (expected, taskFields, tripFields) => {
     expect(describeOutcomes(taskFields, tripFields)).toEqual([expected]);
@@ -94,6 +99,7 @@ describe('tasks', () => {
 
 describe('tires', () => {
   it.each([
+    [70, null, ['13% below 80 psi']],
     [75, null, ['6% below 80 psi']],
     [80, 5, ['Past your 5-year limit']],
     [80, 5.5, ['Reaches your age limit on this trip']],

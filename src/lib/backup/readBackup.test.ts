@@ -52,6 +52,12 @@ it('fills the rigId, kind and name of a checklist run from its template', async 
   expect(garage.checklistRuns).toEqual([run]);
 });
 
+it('keeps the name of a checklist run that differs from its template’s', async () => {
+  const checklistRuns = [{ ...FULL_GARAGE.checklistRuns[0], name: 'Earlier name' }];
+
+  expect((await readWithFields({ checklistRuns })).garage.checklistRuns).toEqual(checklistRuns);
+});
+
 it.each([
   '',
   'Date,Cost\n1/5/2024,12',
@@ -87,6 +93,11 @@ it.each([
   ['meterReadings', { serviceId: 'absent' }, 'meter reading 1 refers to a service that is missing'],
   ['pressureReadings', { tireId: 'absent' }, 'pressure reading 1 refers to a tire that is missing'],
   ['tires', { id: 'tire-2' }, 'tire 2 has a duplicate ID'],
+  [
+    'checklistTemplates',
+    { items: Array(2).fill({ id: 'item-1', text: 'Drain', order: 0 }) },
+    'a step of checklist 1 has a duplicate ID',
+  ],
   ['rigs', { photoUri: 'file:///a.jpg' }, 'rig 1 has a photo path outside the photo folder'],
   ['receiptPhotos', { fileUri: 'photos/../a' }, 'receipt photo 1 has a photo path outside'],
   ['serviceEntries', { date: '2025-02-30' }, 'service 1 has a missing or invalid “date”'],

@@ -1,16 +1,6 @@
-import { createGarageStore } from '@/lib/garageStore';
 import { toLocalDate } from '@/utils/calendarDate';
-import {
-  buildGarage,
-  buildMeterReading,
-  buildRig,
-  buildTask,
-  buildTextContext,
-  buildTire,
-} from '@test/builders';
-import { createFakeDevice } from '@test/fakes/fakeDevice';
-import { storeGarage } from '@test/storeGarage';
-import { createReminderService } from './reminderService';
+import { buildRig, buildSettings, buildTask, buildTire } from '@test/builders';
+import { flushPromises, startWithTasks } from '@test/reminderHarness';
 
 const dateTask = buildTask({
   id: 'date-task',
@@ -19,40 +9,6 @@ const dateTask = buildTask({
   lastDoneDate: '2025-08-01',
 });
 const meterTask = buildTask({ meterInterval: 5000, meterLead: 500, lastDoneMeter: 40_000 });
-
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
-
-async function startService(device) {
-  const store = createGarageStore(device);
-  const service = createReminderService(device, store, buildTextContext().formatter);
-  const stopSync = service.startSync();
-  await store.loadGarage();
-  await flushPromises();
-
-  async function commitFields(fields, origin?) {
-    await store.commitChange((garage) => ({ ...garage, ...fields }), origin);
-    await flushPromises();
-  }
-
-  return {
-    device,
-    scheduler: device.reminderScheduler,
-    commitFields,
-    setOdometer: (odometer, origin?) =>
-      commitFields({ meterReadings: [buildMeterReading({ odometer })] }, origin),
-    getFiredBodies: () => device.reminderScheduler.fired.map((notification) => notification.body),
-    restartService() {
-      stopSync();
-      return startService(device);
-    },
-  };
-}
-
-async function startWithTasks(...tasks) {
-  const device = createFakeDevice();
-  await storeGarage(device, buildGarage({ tasks }));
-  return startService(device);
-}
 
 describe('planned reminders', () => {
   it('makes no scheduler call for an edit that changes no reminder', async () => {
@@ -70,6 +26,40 @@ describe('planned reminders', () => {
     await commitFields({ rigs: [buildRig({ name: 'Bessie' })] });
 
     expect(scheduler.pending).toMatchObject([{ title: 'Oil and filter · Bessie' }]);
+  });
+
+  it('moves the reminder when the reminder hour changes', async () => {
+    const { scheduler, commitFields } = await startWithTasks(dateTask);
+
+    await commitFields({ settings: buildSettings({ reminderHour: 18 }) });
+
+    expect(scheduler.pending).toMatchObject([{ fireAt: toLocalDate('2026-07-18', 18) }]);
+  });
+
+  it('updates the text when the due date changes but the lead day does not', async () => {
+    const { scheduler, commitFields } = await startWithTasks(dateTask);
+
+    await commitFields({ tasks: [{ ...dateTask, lastDoneDate: '2025-08-02', dateLeadDays: 15 }] });
+
+    expect(scheduler.pending).toMatchObject([{ body: 'Due in 15 days · Aug 2, 2026' }]);
+  });
+
+  it('cancels an outdated reminder even if its replacement is refused', async () => {
+    const { scheduler, commitFields } = await startWithTasks(dateTask);
+    scheduler.isRefusing = true;
+
+    await commitFields({ tasks: [{ ...dateTask, dateInterval: 24 }] });
+
+    expect(scheduler.pending).toEqual([]);
+  });
+
+  it('reports a refusal at start of a reminder that was accepted before', async () => {
+    const { scheduler, restartService } = await startWithTasks(dateTask);
+    scheduler.isRefusing = true;
+
+    const { state } = await restartService();
+
+    expect(state.getState().hasRefusal).toBe(true);
   });
 
   it('schedules again at start what the system dropped', async () => {
@@ -127,6 +117,35 @@ describe('planned reminders', () => {
   );
 });
 
+describe('after the permission is revoked', () => {
+  async function restartWithoutPermission() {
+    const { scheduler, restartService } = await startWithTasks(dateTask);
+    scheduler.permission = 'denied';
+    scheduler.mutationCount = 0;
+    return restartService();
+  }
+
+  it('makes no scheduler call', async () => {
+    const { scheduler } = await restartWithoutPermission();
+
+    expect(scheduler.mutationCount).toBe(0);
+  });
+
+  it('reports the permission and no refusal', async () => {
+    const { state } = await restartWithoutPermission();
+
+    expect(state.getState()).toEqual({ permission: 'denied', hasRefusal: false });
+  });
+
+  it('still cancels the pending reminder of a deleted task', async () => {
+    const { scheduler, commitFields } = await restartWithoutPermission();
+
+    await commitFields({ tasks: [] });
+
+    expect(scheduler.pending).toEqual([]);
+  });
+});
+
 describe('meter reminders', () => {
   const DUE_SOON_BODY = 'Due in 400 mi · at 45,000 mi';
 
@@ -138,6 +157,29 @@ describe('meter reminders', () => {
     await (await app.restartService()).setOdometer(45_000);
 
     expect(app.getFiredBodies()).toEqual([DUE_SOON_BODY, 'Due now · at 45,000 mi']);
+  });
+
+  it('notifies once if two syncs overlap', async () => {
+    const app = await startWithTasks(meterTask);
+    app.scheduler.permission = 'denied';
+    await app.setOdometer(44_600);
+    app.scheduler.permission = 'granted';
+
+    app.device.lifecycle.emitEvent('foreground');
+    app.device.lifecycle.emitEvent('background');
+    await flushPromises();
+
+    expect(app.getFiredBodies()).toEqual([DUE_SOON_BODY]);
+  });
+
+  it('removes the delivered notification of a deleted task', async () => {
+    const app = await startWithTasks(meterTask);
+    await app.setOdometer(44_600);
+    const cancelAllForTask = jest.spyOn(app.scheduler, 'cancelAllForTask');
+
+    await app.commitFields({ tasks: [] });
+
+    expect(cancelAllForTask).toHaveBeenCalledWith(meterTask.id);
   });
 
   it('notifies again in the next interval', async () => {

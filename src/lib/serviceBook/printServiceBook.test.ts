@@ -90,6 +90,7 @@ it.each([
 it.each([
   [12, 1600],
   [13, 1000],
+  [60, 1000],
   [61, 400],
   [301, 200],
 ])('encodes %i receipts at a long edge of %i pixels', async (receiptCount, expectedLongEdge) => {

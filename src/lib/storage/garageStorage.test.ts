@@ -11,6 +11,16 @@ async function createSavedStorage(garage = buildGarage()) {
   return { storage, garageStorage, garage };
 }
 
+/** Makes a write of the manifest reject after it has changed the cached value, as on iOS. */
+function failManifestFlush(storage: FakeStorage) {
+  const setItem = storage.setItem.bind(storage);
+  storage.setItem = async (key, value) => {
+    await setItem(key, value);
+    await storage.faults.recordCall('flush', key);
+  };
+  storage.faults.failWhen((method, key) => method === 'flush' && key === 'manifest');
+}
+
 const reloadGarage = (storage) => createGarageStorage(storage).loadGarage();
 
 const addRecords = (garage) => ({
@@ -54,16 +64,33 @@ it('reloads all or none of a multi-collection change after a crash at any call',
 
 it('rolls back a manifest whose failed write remains in the iOS cache', async () => {
   const { storage, garageStorage, garage } = await createSavedStorage();
-  const setItem = storage.setItem.bind(storage);
-  storage.setItem = async (key, value) => {
-    await setItem(key, value);
-    await storage.faults.recordCall('flush', key);
-  };
-  storage.faults.failWhen((method, key) => method === 'flush' && key === 'manifest');
+  failManifestFlush(storage);
 
   await expect(garageStorage.saveGarage(addRecords(garage))).rejects.toThrow();
 
   expect(await reloadGarage(storage)).toEqual(garage);
+});
+
+it('removes the manifest of a first save whose failed write remains in the iOS cache', async () => {
+  const storage = new FakeStorage();
+  failManifestFlush(storage);
+
+  await expect(createGarageStorage(storage).saveGarage(buildGarage())).rejects.toThrow();
+
+  expect(await reloadGarage(storage)).toBeNull();
+});
+
+it('resolves a save that changes no collection', async () => {
+  const { garageStorage, garage } = await createSavedStorage();
+
+  await expect(garageStorage.saveGarage({ ...garage })).resolves.toBeUndefined();
+});
+
+it('resolves a committed save whose removal of the old revision fails', async () => {
+  const { storage, garageStorage, garage } = await createSavedStorage();
+  storage.faults.failWhen((method) => method === 'removeItem');
+
+  await expect(garageStorage.saveGarage(addRecords(garage))).resolves.toBeUndefined();
 });
 
 it('removes the chunks of a failed save during the next save', async () => {

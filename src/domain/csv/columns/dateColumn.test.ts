@@ -27,6 +27,10 @@ it.each([
   expect(await previewDates([cell])).toMatchObject({ dates: ['2024-04-05'], dateQuestion: null });
 });
 
+it('reads February 29 of a leap year', async () => {
+  expect((await previewDates(['2024-02-29'])).dates).toEqual(['2024-02-29']);
+});
+
 it('reads a high two-digit year as the last century', async () => {
   expect((await previewDates(['7/19/98'])).dates).toEqual(['1998-07-19']);
 });
@@ -64,6 +68,14 @@ it('asks whether a two-digit year comes first', async () => {
   expect(dateQuestion?.answers.map(({ date }) => date)).toEqual(['2014-03-24', '2024-03-14']);
 });
 
+it('does not ask whether the year comes first in a date with slashes', async () => {
+  expect((await previewDates(['24/03/14'])).dateQuestion).toBeNull();
+});
+
+it('ignores the selected order when a value settles it', async () => {
+  expect((await previewDates(['4/25/2024'], 'dayFirst')).dates).toEqual(['2024-04-25']);
+});
+
 it('applies the selected order', async () => {
   expect((await previewDates(['3/4/2024'], 'dayFirst')).dates).toEqual(['2024-04-03']);
 });
@@ -71,6 +83,8 @@ it('applies the selected order', async () => {
 it.each([
   ['', 'The date is missing.'],
   ['2025-02-29', 'The date “2025-02-29” doesn’t exist.'],
+  ['2025-02-00', 'The date “2025-02-00” doesn’t exist.'],
+  ['0224-04-05', 'The date “0224-04-05” doesn’t exist.'],
   ['2026-06-16', 'The date “2026-06-16” is in the future.'],
   ['April 2024', '“April 2024” isn’t a date with a day, a month and a year.'],
   ['late in 2024', '“late in 2024” isn’t a date with a day, a month and a year.'],

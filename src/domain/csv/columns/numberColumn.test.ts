@@ -25,6 +25,7 @@ describe('costs', () => {
     ['84.0999999', 8410, 'USD'],
     ['$45 CAD', 4500, 'CAD'],
     [' $ -   ', 0, 'USD'],
+    ['-0.00', 0, 'USD'],
     ['N/A', 0, 'USD'],
     ['-', 0, 'USD'],
   ])('reads "%s" as %i cents of %s', async (cell, costCents, currency) => {
@@ -56,6 +57,18 @@ describe('costs', () => {
     expect(errors).toEqual([{ rowNumber: 3, message: expect.stringContaining('is unclear') }]);
   });
 
+  it('reads both decimal marks in a column with no ambiguous number', async () => {
+    const { newEntries } = await previewColumn('Cost', ['12.50', '12,50']);
+
+    expect(newEntries).toMatchObject([{ costCents: 1250 }, { costCents: 1250 }]);
+  });
+
+  it('takes the decimal mark from one unambiguous number over two ambiguous ones', async () => {
+    const { newEntries } = await previewColumn('Cost', ['12.50', '89.643', '10.125']);
+
+    expect(newEntries).toMatchObject([{ costCents: 1250 }]);
+  });
+
   it('keeps a word that means no charge in the notes', async () => {
     const { newEntries } = await previewColumn('Cost', ['Warranty']);
 
@@ -69,11 +82,30 @@ describe('currencies', () => {
     ['Cost', '$10', 'EUR', 'USD'],
     ['Cost', '10', 'EUR', 'EUR'],
     ['Cost (£)', '10', 'USD', 'GBP'],
+    ['Cost $ (CAD)', '10', 'USD', 'CAD'],
     ['Cost (CAD)', '$10', 'USD', 'CAD'],
   ])('reads %s "%s" with Settings in %s as %s', async (header, cell, homeCurrency, expected) => {
     const { units } = await previewColumn(header, [cell], { homeCurrency });
 
     expect(units.currency).toBe(expected);
+  });
+
+  it('keeps the Settings currency for a bare amount beside a foreign one', async () => {
+    const { newEntries } = await previewColumn('Cost', ['€10', '10']);
+
+    expect(newEntries.map((entry) => entry.currency)).toEqual(['EUR', 'USD']);
+  });
+
+  it('takes the currency of a sum from the part that states one', async () => {
+    const { newEntries } = await previewCsv(['Date,Work,Labor,Tax', '2024-04-05,Wipers,10,€2']);
+
+    expect(newEntries).toMatchObject([{ costCents: 1200, currency: 'EUR' }]);
+  });
+
+  it('reports a sum whose parts state different currencies', async () => {
+    const { errors } = await previewCsv(['Date,Work,Labor,Tax', '2024-04-05,Wipers,$10,€2']);
+
+    expect(errors).toEqual([{ rowNumber: 2, message: 'The cost is in both USD and EUR.' }]);
   });
 
   it('applies the selected currency except to a row that states another', async () => {
@@ -89,6 +121,8 @@ describe('meters', () => {
     ['Odo', '38,200 mi.', 38_200],
     ['Odometer (km)', '1,000', 621.4],
     ['Mileage', '1000 km', 621.4],
+    ['Miles', '1200.46', 1200.5],
+    ['Odometer (mi/km)', '1000', 1000],
     ['Miles', '0', 0],
     ['Miles', 'n/a', null],
   ])('reads %s "%s" as %s miles', async (header, cell, odometer) => {
@@ -100,6 +134,12 @@ describe('meters', () => {
     const { newEntries } = await previewColumn('Mileage', ['1000'], { rig });
 
     expect(newEntries).toMatchObject([{ odometer: 1000 }]);
+  });
+
+  it('converts only the row that states another unit', async () => {
+    const { newEntries } = await previewColumn('Mileage', ['1000 km', '1000']);
+
+    expect(newEntries).toMatchObject([{ odometer: 621.4 }, { odometer: 1000 }]);
   });
 
   it('prefers the selected unit to that of the header', async () => {

@@ -1,0 +1,5 @@
+import { assignColumnRole } from './columnRole';
+
+it('lets two columns share a repeatable role', () => {
+  expect(assignColumnRole(['cost', 'notes'], 1, 'cost')).toEqual(['cost', 'cost']);
+});

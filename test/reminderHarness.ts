@@ -1,0 +1,42 @@
+import type { Garage } from '@/domain/garage';
+import type { Task } from '@/domain/task/task';
+import { type CommitOrigin, createGarageStore } from '@/lib/garageStore';
+import { createReminderService } from '@/lib/reminders/reminderService';
+import { buildGarage, buildMeterReading, buildTextContext } from './builders';
+import { createFakeDevice } from './fakes/fakeDevice';
+import { storeGarage } from './storeGarage';
+
+export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+
+async function startService(device: ReturnType<typeof createFakeDevice>) {
+  const store = createGarageStore(device);
+  const service = createReminderService(device, store, buildTextContext().formatter);
+  const stopSync = service.startSync();
+  await store.loadGarage();
+  await flushPromises();
+
+  async function commitFields(fields: Partial<Garage>, origin?: CommitOrigin) {
+    await store.commitChange((garage) => ({ ...garage, ...fields }), origin);
+    await flushPromises();
+  }
+
+  return {
+    device,
+    scheduler: device.reminderScheduler,
+    state: service.state,
+    commitFields,
+    setOdometer: (odometer: number, origin?: CommitOrigin) =>
+      commitFields({ meterReadings: [buildMeterReading({ odometer })] }, origin),
+    getFiredBodies: () => device.reminderScheduler.fired.map((notification) => notification.body),
+    restartService() {
+      stopSync();
+      return startService(device);
+    },
+  };
+}
+
+export async function startWithTasks(...tasks: Task[]) {
+  const device = createFakeDevice();
+  await storeGarage(device, buildGarage({ tasks }));
+  return startService(device);
+}
