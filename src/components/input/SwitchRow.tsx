@@ -36,7 +36,8 @@ export function SwitchRow({ label, value, onChange, icon, hint }: SwitchRowProps
       </Touchable>
       <Switch
         accessible
-        aria-label={label}
+        // Unlike View and Pressable, the native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         accessibilityHint={hint}
         value={value}
         onValueChange={onChange}
