@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Modal, ScrollView } from 'react-native';
 
 import { ScreenContent } from './Screen';
 import { SheetHeader } from './SheetHeader';
+import { SheetOverlay } from './SheetOverlay';
 
 interface ModalSheetProps {
   title: string;
@@ -22,32 +22,12 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.dismissArea}
-        />
-        <View onAccessibilityEscape={onClose} style={styles.sheet}>
-          <SheetHeader title={title} onClose={onClose} />
-          <ScrollView>
-            <ScreenContent>{children}</ScreenContent>
-          </ScrollView>
-        </View>
-      </View>
+      <SheetOverlay onClose={onClose}>
+        <SheetHeader title={title} onClose={onClose} />
+        <ScrollView>
+          <ScreenContent>{children}</ScreenContent>
+        </ScrollView>
+      </SheetOverlay>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  scrim: { flex: 1, backgroundColor: theme.colors.scrim },
-  dismissArea: { flex: 1 },
-  sheet: {
-    maxHeight: '85%',
-    borderTopLeftRadius: theme.radii.sheet,
-    borderTopRightRadius: theme.radii.sheet,
-    backgroundColor: theme.colors.screenBackground,
-  },
-}));

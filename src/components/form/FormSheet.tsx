@@ -7,28 +7,25 @@ import { SheetHeader } from '@/components/common/SheetHeader';
 import { closeScreen } from '@/hooks/navigation';
 import { FormFooter } from './FormFooter';
 import type { FormScreenProps } from './FormScreen';
+import { SheetRouteContainer } from './SheetRouteContainer';
 
-/** A short form for a `formSheet` route. The native sheet takes the height of this content. */
+/** A short form for a route in app/(sheets)/. */
 export function FormSheet<Input extends FieldValues, Output>({
   title,
   children,
   ...footerProps
 }: FormScreenProps<Input, Output>): ReactNode {
   return (
-    <View collapsable={false} style={styles.sheet}>
+    <SheetRouteContainer>
       <SheetHeader title={title} onClose={closeScreen} />
-      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.content}>{children}</View>
       </ScrollView>
       <FormFooter {...footerProps} />
-    </View>
+    </SheetRouteContainer>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  sheet: {
-    maxHeight: runtime.screen.height - runtime.insets.top - runtime.insets.ime - theme.spacing.lg,
-    backgroundColor: theme.colors.screenBackground,
-  },
+const styles = StyleSheet.create((theme) => ({
   content: { gap: theme.spacing.md, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
 }));
