@@ -39,3 +39,10 @@ it('raises the Android storage cap', () => {
     value: '512',
   });
 });
+
+it('keeps the English layout left to right on an Android phone with a right-to-left language', () => {
+  expect(android.strings.resources.string).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});
