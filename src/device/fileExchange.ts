@@ -17,5 +17,5 @@ export interface FileExchange {
    * Copies `file` into a directory that the user picks and resolves to `false` on cancel.
    * It is `null` on iOS, whose share sheet has "Save to Files".
    */
-  saveToDirectory: ((file: FileLocation, mimeType: string) => Promise<boolean>) | null;
+  saveToDirectory: ((file: FileLocation) => Promise<boolean>) | null;
 }

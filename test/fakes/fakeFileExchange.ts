@@ -24,15 +24,15 @@ export class FakeFileExchange implements FileExchange {
   }
 
   async shareFile(file: FileLocation, mimeType: string): Promise<void> {
-    this.sharedFiles.push(this.copyFile(file, mimeType));
+    this.sharedFiles.push({ ...this.copyFile(file), mimeType });
   }
 
-  saveToDirectory: FileExchange['saveToDirectory'] = async (file, mimeType) => {
-    this.savedFiles.push(this.copyFile(file, mimeType));
+  saveToDirectory: FileExchange['saveToDirectory'] = async (file) => {
+    this.savedFiles.push(this.copyFile(file));
     return true;
   };
 
-  private copyFile(file: FileLocation, mimeType: string): ExternalFile {
-    return { name: file.path.replace(/.*\//, ''), bytes: this.files.getContent(file), mimeType };
+  private copyFile(file: FileLocation): ExternalFile {
+    return { name: file.path.replace(/.*\//, ''), bytes: this.files.getContent(file) };
   }
 }

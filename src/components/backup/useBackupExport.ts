@@ -43,7 +43,7 @@ export function useBackupExport(contents: BackupContents): BackupExport {
 
   async function saveFile(location: FileLocation): Promise<boolean> {
     try {
-      if (!(await fileExchange.saveToDirectory?.(location, BACKUP_MIME_TYPE))) return false;
+      if (!(await fileExchange.saveToDirectory?.(location))) return false;
       showSuccess('File saved');
       return true;
     } finally {

@@ -28,7 +28,7 @@ export function ExportFooter(records: ExportFooterProps): ReactNode {
   }
 
   async function saveFile(file: FileLocation): Promise<void> {
-    if (await fileExchange.saveToDirectory?.(file, CSV_MIME_TYPE)) showSuccess('CSV file saved');
+    if (await fileExchange.saveToDirectory?.(file)) showSuccess('CSV file saved');
   }
 
   return (

@@ -56,7 +56,7 @@ it('has a directory picker on Android only', () => {
 
 if (Platform.OS === 'android') {
   describe('saveToDirectory', () => {
-    const saveFile = () => expoFileExchange.saveToDirectory(file, 'application/json');
+    const saveFile = () => expoFileExchange.saveToDirectory(file);
 
     beforeEach(async () => {
       await files.writeText(toCacheLocation('test/picked/My backup.json'), 'old');
