@@ -76,6 +76,15 @@ it('restores the records of a backup whose photos are missing', async () => {
   expect(garageStore.getGarage()).toEqual(FULL_GARAGE);
 });
 
+it('keeps a present photo that the backup refers to but does not contain', async () => {
+  const { readPhotos, restoreFile } = await createBackupHarness(FULL_GARAGE);
+  const expectedPhotos = await readPhotos();
+
+  await restoreFile(encodeJson({ ...fullBackup, files: [] }));
+
+  expect(await readPhotos()).toEqual(expectedPhotos);
+});
+
 it('adds a handed-over rig with new photo paths and keeps the present photos', async () => {
   const { garageStore, readPhotos, restoreFile } = await createBackupHarness(PRESENT_GARAGE);
   const [rigPhoto, receiptPhoto] = await readPhotos();

@@ -14,7 +14,10 @@ interface RestoreServices {
   garageStore: Pick<GarageStore, 'commitChange'>;
 }
 
-/** Maps each photo path of `staged` to an unused one. Scope `garage` keeps a path that is unused. */
+/**
+ * Maps each photo path of `staged` to one that overwrites no file. Scope `garage` keeps the path of
+ * a photo that the backup lacks, because a present file with that path may be its only copy.
+ */
 async function assignPhotoPaths(
   { files, createId }: RestoreServices['adapters'],
   staged: StagedBackup,
@@ -22,7 +25,9 @@ async function assignPhotoPaths(
   const newPaths = new Map<string, string>();
   for (const path of getPhotoPaths(staged.garage)) {
     const keepsPath =
-      staged.scope === 'garage' && (await files.getByteCount(toDocumentLocation(path))) === null;
+      staged.scope === 'garage' &&
+      (!staged.photoLocations.has(path) ||
+        (await files.getByteCount(toDocumentLocation(path))) === null);
     newPaths.set(path, keepsPath ? path : createPhotoPath(createId));
   }
   return newPaths;
