@@ -17,15 +17,15 @@ const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
     /\b(running|cumulative|balance|ytd|to date|estimated?|budget|unit (price|cost))\b/,
   ],
   ['labeledNote', /\b((labou?r|engine|work|man) (hours|hrs|time)|paid (by|with)|phone|address)\b/],
-  ['parts', /^parts? (#|no|numbers?)$/],
-  ['labeledNote', /#|\bno$|\b(number|id|order|qty|quantity|method|status)\b/],
+  ['labeledNote', /#|\bno$|\b(numbers?|id|order|qty|quantity|method|status)\b/],
   ['distanceUnit', /^(distance|odometer|odo|mileage) units?$/],
   ['currency', /^(currency( code)?|wahrung|devise|moneda)$/],
   ['vehicle', /^(vehicle|rig|car|rv|fahrzeug|vehicule|vehiculo)( name)?$/],
   ['date', /^(date|service date|date (of service|done|completed|performed|serviced))$/],
   ['date', /\b(date|datum|fecha)\b/],
   ['date', /^(when|data|day|completed( on)?|(done|performed|serviced) on|timestamp)$/],
-  ['odometer', /\b(odometer|odometre|odometro|odo|total (miles|km))\b/],
+  ['odometer', /\b(odometer|odometre|odometro|odom?|total (miles|km))\b/],
+  ['odometer', /^mileage$/],
   ['odometer', /\b(mile?age|miles|mi|kms?|kilomet\w+|tachostand)\b/],
   ['genHours', /\b(gen|generator|genset) (hours|hrs|hr|meter)\b/],
   ['genHours', /\b(hours|hrs|hour meter|betriebsstunden)\b/],
@@ -34,12 +34,18 @@ const HEADER_RULES: readonly (readonly [ColumnRole, RegExp])[] = [
     'cost',
     /^(grand |invoice )?total( (cost|price|amount|paid|spent))?( (?!tax)\w{3})?$|^(gesamt|summe)/,
   ],
-  ['cost', /\bparts (and )?labou?r\b|\b(incl?|including|with|after) (tax|vat|gst)\b/],
-  ['costPart', /\b(labou?r|tax|vat|gst|shipping)\b/],
-  ['costPart', /^(?=.*\b(parts?|materials?|supplies)\b).*\b(costs?|price|total|amount)\b/],
+  [
+    'cost',
+    /\bparts (and )?labou?r\b|\b(incl?|including|with|w|after) (tax|vat|gst|fees|labou?r)\b/,
+  ],
+  ['costPart', /\b(labou?r|tax|vat|gst|shipping|fees?)\b/],
+  [
+    'costPart',
+    /^(?=.*\b(parts?|materials?|supplies|other|misc)\b).*\b(costs?|price|total|amount)\b/,
+  ],
   ['shop', /^(paid to$|local )/],
   ['cost', /\b(costs?|amount|amt|total|kosten|betrag|cout|montant|costo|coste|importe)\b/],
-  ['cost', /\b(price|paid|spent|charges?|fees?|subtotal|preis|prix|precio)\b/],
+  ['cost', /\b(price|paid|spent|charges?|subtotal|preis|prix|precio)\b/],
   ['doneBy', /\b(done|performed|serviced|completed|work) by\b|^(who|by)\b/],
   ['shop', /\b(shop|vendor|dealer|dealership|garage|provider|workshop|werkstatt|taller)\b/],
   ['shop', /\b(where|company|business|facility|cent(er|re)|payee|merchant|store|supplier)\b/],
@@ -79,19 +85,25 @@ function isAmount(cell: string): boolean {
   return number !== null && (number.affix === '' || parseCurrency(number.affix, 'USD') !== null);
 }
 
+function isCostRole(role: ColumnRole): boolean {
+  return role === 'cost' || role === 'costPart';
+}
+
 /** Settles ambiguous headers: "Parts" or "Repairs" may hold amounts, "Paid" may not. */
-function refineRole(role: ColumnRole, cells: string[], hasCostPart: boolean): ColumnRole {
+function refineRole(role: ColumnRole, cells: string[], headerRoles: ColumnRole[]): ColumnRole {
   if (cells.length === 0) return role;
-  if (role === 'parts') {
-    const amounts = cells.filter(isAmount);
+  const amounts = cells.filter(isAmount);
+  const hasMoney = amounts.some((cell) => /\D/.test(cell));
+  if (role === 'parts' && amounts.length > cells.length / 2) {
     // Bare integers are part numbers, unless a labor column accompanies them.
-    const hasMoney = hasCostPart || amounts.some((cell) => /\D/.test(cell));
-    return hasMoney && amounts.length > cells.length / 2 ? 'costPart' : role;
+    return hasMoney || headerRoles.includes('costPart') ? 'costPart' : role;
   }
-  if (role === 'description' && cells.every(isAmount)) return 'costPart';
-  const isNumericRole = role === 'cost' || role === 'costPart';
+  if (role === 'description' && amounts.length === cells.length) {
+    // Beside a cost column, bare integers under "Item" or "Job" are identifiers.
+    return hasMoney || !headerRoles.some(isCostRole) ? 'costPart' : 'labeledNote';
+  }
   const hasOnlyFlags = cells.every((cell) => /^(y|n|yes|no|x|true|false|self|diy|me)$/i.test(cell));
-  return isNumericRole && hasOnlyFlags ? 'labeledNote' : role;
+  return isCostRole(role) && hasOnlyFlags ? 'labeledNote' : role;
 }
 
 /** Returns the role of each column. An unknown column becomes a note, so that nothing is lost. */
@@ -100,13 +112,13 @@ export function detectColumnRoles(
   rows: readonly CsvRow[],
 ): ColumnRole[] {
   const ruleIndexes = headers.map((header) => (header === '' ? -1 : findRuleIndex(header)));
-  const hasCostPart = ruleIndexes.some((ruleIndex) => HEADER_RULES[ruleIndex]?.[0] === 'costPart');
+  const headerRoles = ruleIndexes.flatMap((ruleIndex) => HEADER_RULES[ruleIndex]?.[0] ?? []);
   const columnRoles = headers.map((): ColumnRole => 'labeledNote');
 
   HEADER_RULES.forEach(([headerRole], ruleIndex) => {
     ruleIndexes.forEach((columnRuleIndex, columnIndex) => {
       if (columnRuleIndex !== ruleIndex) return;
-      const role = refineRole(headerRole, listSampleCells(rows, columnIndex), hasCostPart);
+      const role = refineRole(headerRole, listSampleCells(rows, columnIndex), headerRoles);
       const isAssigned = columnRoles.includes(role);
       if (role === 'cost' && isAssigned) columnRoles[columnIndex] = 'costPart';
       else if (!isAssigned || isRepeatableRole(role)) columnRoles[columnIndex] = role;

@@ -11,6 +11,8 @@ describe('headers', () => {
     ['Date,Running total,Cost/mile,Amount', ['date', 'labeledNote', 'labeledNote', 'cost']],
     ['Date,Miles,Total miles,Hours', ['date', 'labeledNote', 'odometer', 'genHours']],
     ['Date,Labor hours,Service center,Work order', ['date', 'labeledNote', 'shop', 'labeledNote']],
+    ['Date,Odom.,Work,Part number', ['date', 'odometer', 'description', 'labeledNote']],
+    ['Date,Miles driven,Mileage,Work', ['date', 'labeledNote', 'odometer', 'description']],
     ['Datum,km-Stand,Beschreibung,Kosten', ['date', 'odometer', 'description', 'cost']],
   ])('maps %s', (header, expectedRoles) => {
     expect(readTable(`${header}\n2024-04-05,a,b,c`).columnRoles).toEqual(expectedRoles);
@@ -79,6 +81,12 @@ describe('cost columns', () => {
     ['Price,Qty,Total', '5,4,20', 2000],
     ['Amount,Invoice total', '10,11', 1100],
     ['Paid,Price', 'yes,20', 2000],
+    ['Part #,Parts cost,Labor', '51372,40,60', 10_000],
+    ['Parts,Labor,Shop fees,Other cost', '40,60,5,3', 10_800],
+    ['Parts,Labor,Total w/ tax', '40,60,108', 10_800],
+    ['Parts,Labor,Total incl. labor', '40,60,100', 10_000],
+    ['Item,Cost', '17,', 0],
+    ['Maintenance,Repairs', '40,60', 10_000],
   ])('reads %s "%s" as %i cents', async (headers, cells, costCents) => {
     const { newEntries } = await previewCsv([`Date,Work,${headers}`, `2024-04-05,Brakes,${cells}`]);
 
