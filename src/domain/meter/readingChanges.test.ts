@@ -99,4 +99,37 @@ describe('a mistaken last reading', () => {
     expect(result.serviceEntries).toMatchObject([{ odometer: 45_100 }]);
     expect(result.tasks).toMatchObject([{ lastDoneMeter: 45_100 }]);
   });
+
+  it('is corrected in every service that copied it', () => {
+    const earlierReading = buildMeterReading({ id: 'earlier', odometer: 44_000 });
+    const meterReadings = [
+      earlierReading,
+      buildMeterReading({ id: 'source', odometer: 451_000 }),
+      serviceReading,
+      { ...serviceReading, id: 'copy', serviceId: 'service-2' },
+    ];
+
+    const result = saveReading({ ...servicedGarage, meterReadings }, input, {
+      odometer: 'mistake',
+    });
+
+    expect(result.meterReadings).toMatchObject([
+      earlierReading,
+      { odometer: 45_100, serviceId: 'service-1' },
+      { odometer: 45_100, serviceId: 'service-2' },
+      input,
+    ]);
+    expect(result.tasks).toMatchObject([{ lastDoneMeter: 45_100 }]);
+  });
+
+  it('is replaced when both of its meters were mistyped', () => {
+    const garage = buildGarage({
+      meterReadings: [buildMeterReading({ odometer: 451_000, genHours: 3120 })],
+    });
+    const correction = { ...input, genHours: 312 };
+
+    const result = saveReading(garage, correction, { odometer: 'mistake', genHours: 'mistake' });
+
+    expect(result.meterReadings).toEqual([correction]);
+  });
 });

@@ -96,13 +96,15 @@ function preserveInitialValues(garage: Garage, input: ReadingInput): Garage {
 
 function replaceMistakenValue(
   garage: Garage,
-  { previousReading, meterKind, value }: ReadingConflict,
+  { previousReadings, meterKind, value }: ReadingConflict,
 ): Garage {
-  if (!previousReading) return garage;
-  // Baselines depend on the reading of a service or a replacement, so it is corrected, not removed.
-  const hasDependents =
-    previousReading.serviceId !== null || getReplacedValue(previousReading, meterKind) !== null;
-  return writeReading(garage, { ...previousReading, [meterKind]: hasDependents ? value : null });
+  return previousReadings.reduce((result, { id }) => {
+    const reading = getById(result.meterReadings, id);
+    // Baselines depend on the reading of a service or a replacement, so it is corrected, not removed.
+    const hasDependents =
+      reading.serviceId !== null || getReplacedValue(reading, meterKind) !== null;
+    return writeReading(result, { ...reading, [meterKind]: hasDependents ? value : null });
+  }, garage);
 }
 
 /**

@@ -22,8 +22,11 @@ export interface ReadingConflict {
   value: number;
   previousValue: number;
   previousDate: CalendarDate;
-  /** `undefined` if `previousValue` is the value stored on the rig. */
-  previousReading: MeterReading | undefined;
+  /**
+   * The consecutive readings that hold `previousValue`: each service form copies the latest one.
+   * Empty if `previousValue` is the value stored on the rig.
+   */
+  previousReadings: MeterReading[];
 }
 
 type MeterRecords = Pick<Garage, 'rigs' | 'meterReadings'>;
@@ -58,14 +61,14 @@ function findConflict(
 
   const rig = getById(rigs, reading.rigId);
   const readings = upsertRecord(meterReadings, reading);
-  const { previous, next } = findAdjacentReadings(readings, reading, meterKind);
+  const { previous, next, previousReadings } = findAdjacentReadings(readings, reading, meterKind);
   const isCorrectionOfFirstReading = !previous && findById(meterReadings, reading.id);
   const previousValue = (previous ?? rig)[meterKind];
   const previousDate = previous?.date ?? rig.createdAt;
   const isBackDated = next !== undefined || reading.date < previousDate;
   if (previousValue === null || isBackDated || isCorrectionOfFirstReading) return null;
 
-  const conflict = { meterKind, value, previousValue, previousDate, previousReading: previous };
+  const conflict = { meterKind, value, previousValue, previousDate, previousReadings };
   if (value < previousValue) return { ...conflict, kind: 'decrease' };
   const maxIncrease = getMaxIncrease(rig, meterKind, countDaysBetween(previousDate, reading.date));
   return roundToTenths(value - previousValue) > maxIncrease ? { ...conflict, kind: 'jump' } : null;

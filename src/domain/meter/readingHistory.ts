@@ -14,6 +14,8 @@ export function listRigReadings(readings: readonly MeterReading[], rigId: string
 interface AdjacentReadings {
   previous: MeterReading | undefined;
   next: MeterReading | undefined;
+  /** `previous` and the consecutive readings before it with the same value, oldest first. */
+  previousReadings: MeterReading[];
 }
 
 /** Returns the readings of `meterKind` on either side of `target`, whose ID is in `readings`. */
@@ -26,7 +28,13 @@ export function findAdjacentReadings(
     (reading) => reading.id === target.id || reading[meterKind] !== null,
   );
   const targetIndex = history.findIndex((reading) => reading.id === target.id);
-  return { previous: history[targetIndex - 1], next: history[targetIndex + 1] };
+  const previous = history[targetIndex - 1];
+  let startIndex = targetIndex;
+  while (startIndex > 0 && history[startIndex - 1]?.[meterKind] === previous?.[meterKind]) {
+    startIndex -= 1;
+  }
+  const previousReadings = history.slice(startIndex, targetIndex);
+  return { previous, next: history[targetIndex + 1], previousReadings };
 }
 
 /** Groups the readings of the meters that `rig` shows by year, newest first. */

@@ -2,7 +2,7 @@ import type { Garage } from '@/domain/garage';
 import type { Rig } from '@/domain/rig/rig';
 import { describeUnchangedTrailers } from '@/domain/rig/towingText';
 import type { Formatter } from '@/utils/formatter';
-import { joinParts } from '@/utils/text';
+import { formatCount, joinParts } from '@/utils/text';
 import type { MeterReading } from './meterReading';
 import { getReplacedValue } from './meterReplacement';
 import { describeRigMeters, formatMeterValue, getMeterUnit } from './meterText';
@@ -17,7 +17,7 @@ export function describeConflict(
   rigs: readonly Rig[],
   formatter: Formatter,
 ): string {
-  const { value, previousValue, previousDate, previousReading } = conflict;
+  const { value, previousValue, previousDate, previousReadings } = conflict;
   const formatValue = (amount: number): string =>
     formatMeterValue(amount, getMeterUnit(rig, conflict.meterKind), formatter);
   const previousText = `the last reading for ${rig.name}, ${formatValue(previousValue)} on ${formatter.formatDate(previousDate)}`;
@@ -25,11 +25,12 @@ export function describeConflict(
   if (conflict.kind === 'jump') {
     return `${formatValue(value)} is ${formatValue(value - previousValue)} more than ${previousText}.`;
   }
+  const serviceCount = previousReadings.filter(({ serviceId }) => serviceId !== null).length;
   return joinParts(
     [
       `${formatValue(value)} is below ${previousText}.`,
-      previousReading?.serviceId &&
-        `If that was a mistake, the service logged with it changes to ${formatValue(value)} too.`,
+      serviceCount > 0 &&
+        `If that was a mistake, ${formatCount(serviceCount, 'service')} logged with it will change to ${formatValue(value)} too.`,
       'If the meter was replaced, each task keeps what it has left to run.',
       conflict.meterKind === 'odometer' && describeUnchangedTrailers(rigs, rig.id),
     ],
