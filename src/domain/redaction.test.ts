@@ -14,14 +14,15 @@ it.each([
   ['WIX 51372 $9.50', 'WIX 51372 [left out]'],
   ['Labor: 80, Tax: 6.40', 'Labor: [left out], Tax: [left out]'],
   ['Subtotal (USD): 80', 'Subtotal (USD): [left out]'],
-  ['Kosten: 40\nOil change: 9.95', 'Kosten: [left out]\nOil change: [left out]'],
+  ['Kosten: 40\nRepairs: 9.95', 'Kosten: [left out]\nRepairs: [left out]'],
+  ['Parts: 40\nTorque: 140', 'Parts: [left out]\nTorque: 140'],
   ['Paid 1,286.40 by card', 'Paid [left out] by card'],
 ])('redacts the amounts in %j', (notes, expectedNotes) => {
   expect(redactCosts(buildGarageWithNotes(notes)).serviceEntries[0]?.notes).toBe(expectedNotes);
 });
 
 it('keeps numbers that are not amounts', () => {
-  const notes = '7 qt of 5W-30, gap 0.05 in, 450 lb-ft at 44,600 mi';
+  const notes = '7 qt of 5W-30, gap 0.05 in, 450 lb-ft at 44,600 mi\nPart #: 51372';
 
   expect(redactCosts(buildGarageWithNotes(notes)).serviceEntries[0]?.notes).toBe(notes);
 });

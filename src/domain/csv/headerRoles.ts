@@ -89,6 +89,12 @@ function isCostRole(role: ColumnRole): boolean {
   return role === 'cost' || role === 'costPart';
 }
 
+/** Returns whether `detectColumnRoles` can read the numbers under `header` as costs. */
+export function isCostHeader(header: string): boolean {
+  const role = findHeaderRole(header) ?? 'labeledNote';
+  return isCostRole(role) || role === 'parts' || role === 'description';
+}
+
 /** Settles ambiguous headers: "Parts" or "Repairs" may hold amounts, "Paid" may not. */
 function refineRole(role: ColumnRole, cells: string[], headerRoles: ColumnRole[]): ColumnRole {
   if (cells.length === 0) return role;
