@@ -90,6 +90,16 @@ it.each([
   ]);
 });
 
+it('labels the last column of a Drivvo export that does not end with the notes', async () => {
+  const { newEntries } = await previewCsv([
+    '##Service',
+    'Odometer (mi),Date,Total cost,Type of service,Local service,Driver,Payment,Notes,Title,Discount',
+    '1000,2025-06-12 12:00:08,96.4,Oil change,,,,5W-30,,0',
+  ]);
+
+  expect(newEntries).toMatchObject([{ notes: '5W-30\nDiscount: 0' }]);
+});
+
 it('keeps the currency code of a Road Trip row', async () => {
   const text = readCsvFixture('road-trip.csv').replace(
     '"Repair",,,,,0,,1',

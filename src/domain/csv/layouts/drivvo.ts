@@ -5,18 +5,19 @@ import { findDateHeaderIndex } from './headerRow';
 import { mergeBlocks } from './mergeBlocks';
 import { createSkippedBlock, filterSections, type Section, splitSections } from './sections';
 
-const SERVICE_SECTION = /^(service|servicio|servico|servizio)s?$/;
-const EXPENSE_SECTION = /^(expense|gasto|despesa|spesa)s?$/;
-const FUEL_SECTION = /^(refuell?ing|(re)?abastecimi?ento|repostaje|rifornimento)s?$/;
+const SERVICE_SECTION = /^(service|servicio)s?$/;
+const EXPENSE_SECTION = /^(expense|gasto)s?$/;
+const FUEL_SECTION = /^(refuell?ing|reabastecimiento)s?$/;
 
 /** The headers are translated, so these columns are identified by index. */
 const LEADING_ROLES: readonly ColumnRole[] = ['odometer', 'date', 'cost', 'description', 'shop'];
+/** Older exports end with the notes, at this index at most. Wider ones end with a discount. */
+const MAX_NOTES_INDEX = 6;
 
-/** Some exports have more columns, such as the driver, between the shop and the notes. */
-function getTrailingRole(header: string, isLastColumn: boolean): ColumnRole {
+function getTrailingRole(header: string, isNotesColumn: boolean): ColumnRole {
   const role = findHeaderRole(header);
   if (role === 'notes' || role === 'vehicle') return role;
-  return isLastColumn ? 'notes' : 'labeledNote';
+  return isNotesColumn ? 'notes' : 'labeledNote';
 }
 
 function getColumnRoles({ headers, rows }: Section): ColumnRole[] {
@@ -25,8 +26,9 @@ function getColumnRoles({ headers, rows }: Section): ColumnRole[] {
   if (isRearranged) return detectColumnRoles(headers, rows);
 
   const lastIndex = headers.findLastIndex(Boolean);
+  const notesIndex = lastIndex <= MAX_NOTES_INDEX ? lastIndex : -1;
   return headers.map(
-    (header, index) => LEADING_ROLES[index] ?? getTrailingRole(header, index === lastIndex),
+    (header, index) => LEADING_ROLES[index] ?? getTrailingRole(header, index === notesIndex),
   );
 }
 
