@@ -2,19 +2,12 @@ import type { PillProps } from '@/components/common/Pill';
 import { STATUS_APPEARANCES } from '@/constants/icons';
 import { summarizeStatuses } from '@/domain/task/statusSummary';
 import type { TaskStatus } from '@/domain/task/taskStatus';
-import type { TireStatus } from '@/domain/tire/tireStatus';
+import { hasCriticalWarning, selectTireWarnings, type TireStatus } from '@/domain/tire/tireStatus';
 import { formatCount } from '@/utils/text';
 
-function isSevere({ isPastAgeLimit, pressureLevel }: TireStatus): boolean {
-  return isPastAgeLimit || pressureLevel === 'critical';
-}
-
-function listTirePills(tireStatuses: readonly TireStatus[]): PillProps[] {
-  const warnings = tireStatuses.filter(
-    (status) => isSevere(status) || status.pressureLevel === 'warning',
-  );
+function listTirePills(warnings: readonly TireStatus[]): PillProps[] {
   if (warnings.length === 0) return [];
-  const color = warnings.some(isSevere) ? 'statusOverdue' : 'statusDueSoon';
+  const color = warnings.some(hasCriticalWarning) ? 'statusOverdue' : 'statusDueSoon';
   return [{ label: formatCount(warnings.length, 'tire warning'), icon: 'tire', color }];
 }
 
@@ -27,6 +20,6 @@ export function listRigPills(
   const summaries = summarizeStatuses(taskStatuses.filter(({ task }) => task.rigId === rigId));
   return [
     ...summaries.map(({ status, label }) => ({ label, ...STATUS_APPEARANCES[status] })),
-    ...listTirePills(tireStatuses.filter(({ tire }) => tire.rigId === rigId && !tire.removed)),
+    ...listTirePills(selectTireWarnings(tireStatuses, rigId)),
   ];
 }

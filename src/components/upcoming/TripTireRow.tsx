@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import type { ColorName } from '@/constants/theme';
+import { hasCriticalWarning } from '@/domain/tire/tireStatus';
 import type { TripTireItem } from '@/domain/trip/tripPlan';
 import { describeTripTire } from '@/domain/trip/tripText';
 import { useTextContext } from '@/hooks/useGarage';
@@ -16,8 +17,7 @@ interface TripTireRowProps {
 
 function getStatusColor({ outcome, tireStatus }: TripTireItem): ColorName {
   if (outcome === 'undetermined') return 'statusNotStarted';
-  const isCritical = tireStatus.isPastAgeLimit || tireStatus.pressureLevel === 'critical';
-  return isCritical ? 'statusOverdue' : 'statusDueSoon';
+  return hasCriticalWarning(tireStatus) ? 'statusOverdue' : 'statusDueSoon';
 }
 
 export function TripTireRow({ item }: TripTireRowProps): ReactNode {

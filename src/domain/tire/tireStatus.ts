@@ -86,3 +86,14 @@ export function listTireStatuses(
     return { tire, ageYears, isPastAgeLimit, ...readings, ...getPressureStatus(tire, readings) };
   });
 }
+
+export function hasCriticalWarning({ isPastAgeLimit, pressureLevel }: TireStatus): boolean {
+  return isPastAgeLimit || pressureLevel === 'critical';
+}
+
+/** Returns the statuses that have a warning, among the tires installed on the rig with `rigId`. */
+export function selectTireWarnings(statuses: readonly TireStatus[], rigId: string): TireStatus[] {
+  return statuses
+    .filter(({ tire }) => tire.rigId === rigId && !tire.removed)
+    .filter((status) => hasCriticalWarning(status) || status.pressureLevel === 'warning');
+}
