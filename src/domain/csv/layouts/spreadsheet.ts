@@ -15,7 +15,7 @@ const FUEL_VOLUME_HEADER = /\b(gallons|gal|liters|litres|fuel ?consumed)\b/;
 const FUEL_DESCRIPTION = /^(fuel|gas|gasoline|diesel|petrol|fill[ -]?up)?$/i;
 const CATEGORY_HEADER = /\b(type|category)$/;
 const EXPENSE_CATEGORY =
-  /^(fuel|fill[ -]?up|expense|insurance|registration|toll|parking|camping|campground)s?$/i;
+  /^(fuel|fill[ -]?up|expense|purchase|insurance|registration|toll|parking|camping|campground)s?$/i;
 
 function createBlock(headers: string[], rows: readonly CsvRow[]): TableBlock {
   const columnRoles = detectColumnRoles(headers, rows);
