@@ -9,6 +9,7 @@ import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { listSystemBars } from '@/domain/cost/costBreakdown';
 import type { RigSystem } from '@/domain/rig/rigSystem';
+import { listRigEntries } from '@/domain/service/serviceLog';
 import { openServiceForm } from '@/hooks/navigation';
 import { useGarage } from '@/hooks/useGarage';
 import { useTabRig } from '@/hooks/useTabRig';
@@ -23,10 +24,7 @@ function openFilteredLog(rigId: string, system: RigSystem, year: number | null):
 export function CostsTab(): ReactNode {
   const rigId = useTabRig().id;
   const { serviceEntries } = useGarage('serviceEntries');
-  const entries = useMemo(
-    () => serviceEntries.filter((entry) => entry.rigId === rigId),
-    [serviceEntries, rigId],
-  );
+  const entries = useMemo(() => listRigEntries(serviceEntries, rigId), [serviceEntries, rigId]);
   const summary = useCostSummary(entries);
 
   if (!summary) {

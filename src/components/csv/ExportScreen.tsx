@@ -11,6 +11,7 @@ import { Section } from '@/components/common/Section';
 import { SelectRow } from '@/components/input/Select';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { EXPORT_HEADERS } from '@/domain/csv/serviceLogCsv';
+import { listRigEntries } from '@/domain/service/serviceLog';
 import { openServiceForm } from '@/hooks/navigation';
 import { useGarage } from '@/hooks/useGarage';
 import { findById } from '@/utils/records';
@@ -29,7 +30,7 @@ export function ExportScreen({ rigId }: ExportScreenProps): ReactNode {
   const [selectedRigId, setSelectedRigId] = useState(rigId || null);
   const rig = findById(rigs, selectedRigId);
   const entries = useMemo(
-    () => (rig ? serviceEntries.filter((entry) => entry.rigId === rig.id) : serviceEntries),
+    () => (rig ? listRigEntries(serviceEntries, rig.id) : serviceEntries),
     [rig, serviceEntries],
   );
 

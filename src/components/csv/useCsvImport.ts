@@ -13,6 +13,7 @@ import {
 } from '@/domain/csv/importChoices';
 import type { ImportPreview } from '@/domain/csv/importPreview';
 import type { Rig } from '@/domain/rig/rig';
+import { listRigEntries } from '@/domain/service/serviceLog';
 import { SAVE_FAILED_MESSAGE, useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { type Job, useJob } from '@/hooks/useJob';
@@ -66,7 +67,7 @@ export function useCsvImport(defaultRig: Rig, isRigRequested: boolean): CsvImpor
   ): Promise<void> {
     const { file, rig, choices } = input;
     const { serviceEntries, settings } = garageStore.getGarage();
-    const existingEntries = serviceEntries.filter((entry) => entry.rigId === rig.id);
+    const existingEntries = listRigEntries(serviceEntries, rig.id);
     const target = { rig, existingEntries, homeCurrency: settings.currency };
     const preview = await buildPreview({ table: file.table, choices, target, today }, context);
     setDraft({ ...input, preview });

@@ -5,8 +5,8 @@ import { NumberField } from '@/components/form/fields';
 import { Chip } from '@/components/input/Chip';
 import type { MeterKind } from '@/domain/meter/meterReading';
 import { formatMeterValue, getMeterLabel, getMeterUnit } from '@/domain/meter/meterText';
-import { getMeterDate, getRigMeters } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
+import { suggestMeterValue } from '@/domain/service/serviceSuggestions';
 import { useGarage } from '@/hooks/useGarage';
 import { useFormatter } from '@/hooks/useServices';
 import { FieldWithSuggestions } from './FieldWithSuggestions';
@@ -19,7 +19,6 @@ interface ServiceMeterFieldProps {
   onEdit: () => void;
 }
 
-/** While blank, the field offers the rig's latest reading, unless that is later than the service. */
 export function ServiceMeterField({
   form,
   rig,
@@ -30,8 +29,8 @@ export function ServiceMeterField({
   const formatter = useFormatter();
   const [text, date] = useWatch({ control: form.control, name: [meterKind, 'date'] });
   const unit = getMeterUnit(rig, meterKind);
-  const isOffered = text === '' && getMeterDate(meterReadings, rig, meterKind) <= date;
-  const offeredValue = isOffered ? getRigMeters(meterReadings, rig)[meterKind] : null;
+  const suggestedValue =
+    text === '' ? suggestMeterValue(meterReadings, rig, meterKind, date) : null;
 
   function acceptValue(value: number): void {
     onEdit();
@@ -53,10 +52,10 @@ export function ServiceMeterField({
         />
       }
     >
-      {offeredValue !== null && (
+      {suggestedValue !== null && (
         <Chip
-          label={`Still ${formatMeterValue(offeredValue, unit, formatter)}`}
-          onPress={() => acceptValue(offeredValue)}
+          label={`Still ${formatMeterValue(suggestedValue, unit, formatter)}`}
+          onPress={() => acceptValue(suggestedValue)}
         />
       )}
     </FieldWithSuggestions>

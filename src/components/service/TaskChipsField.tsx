@@ -10,7 +10,7 @@ import type { Option } from '@/components/input/options';
 import type { Rig } from '@/domain/rig/rig';
 import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import { listLinkedTasks } from '@/domain/service/serviceRecords';
-import { suggestTasks } from '@/domain/service/serviceSuggestions';
+import { suggestSystem, suggestTasks } from '@/domain/service/serviceSuggestions';
 import type { Task } from '@/domain/task/task';
 import { useGarage } from '@/hooks/useGarage';
 import { useTaskStatuses } from '@/hooks/useTaskStatuses';
@@ -56,8 +56,8 @@ export function TaskChipsField({
   if (visibleTasks.length === 0 && !hasHiddenTasks) return null;
 
   function setTaskIds(taskIds: string[]): void {
-    const previousSystem = findById(tasks, field.value[0])?.system ?? 'other';
-    const system = findById(tasks, taskIds[0])?.system ?? 'other';
+    const previousSystem = suggestSystem(findById(tasks, field.value[0]));
+    const system = suggestSystem(findById(tasks, taskIds[0]));
     // The system follows the first task until the owner selects a different one.
     if (form.getValues('system') === previousSystem) form.setValue('system', system);
     field.onChange(taskIds);

@@ -10,7 +10,7 @@ import {
 } from '@/domain/service/serviceChanges';
 import { createServiceFormSchema } from '@/domain/service/serviceFormSchema';
 import type { ServiceFormValues } from '@/domain/service/serviceFormValues';
-import { listDependentTasks } from '@/domain/service/serviceRecords';
+import { listUnlinkedTasks } from '@/domain/service/serviceRecords';
 import type { SaveHandler, SaveResult } from '@/hooks/useFormSubmission';
 import { useReadingConfirmation } from '@/hooks/useReadingConfirmation';
 import { useServices } from '@/hooks/useServices';
@@ -59,9 +59,7 @@ export function useServiceForm(
       saveEntry(current, { ...input, decreaseCauses }, adapters.createId),
     );
     if (!original) return { message: 'Service logged' };
-    const unlinkedTasks = listDependentTasks(garage.tasks, original).filter(
-      (task) => !entry.taskIds.includes(task.id),
-    );
+    const unlinkedTasks = listUnlinkedTasks(garage.tasks, original, entry);
     return {
       message: 'Service saved',
       navigate: () => closeOrReviewTasks(entry.rigId, unlinkedTasks),

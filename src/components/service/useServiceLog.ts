@@ -6,6 +6,7 @@ import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import {
   filterEntries,
   groupEntriesByYear,
+  listRigEntries,
   type LogFilter,
   sortNewestFirst,
 } from '@/domain/service/serviceLog';
@@ -36,7 +37,7 @@ export function useServiceLog(rigId: string): ServiceLog {
   const isSearching = query !== '';
 
   const entries = useMemo(
-    () => sortNewestFirst(serviceEntries.filter((entry) => entry.rigId === rigId)),
+    () => sortNewestFirst(listRigEntries(serviceEntries, rigId)),
     [serviceEntries, rigId],
   );
   const years = useMemo(() => [...groupEntriesByYear(entries).keys()], [entries]);

@@ -13,7 +13,7 @@ import { ReminderBanner } from '@/components/reminder/ReminderBanner';
 import { ServiceRow } from '@/components/service/ServiceRow';
 import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
-import { sortNewestFirst } from '@/domain/service/serviceLog';
+import { listTaskEntries } from '@/domain/service/serviceLog';
 import type { Task } from '@/domain/task/task';
 import { openServiceForm } from '@/hooks/navigation';
 import { useGarage } from '@/hooks/useGarage';
@@ -46,7 +46,7 @@ interface TaskDetailScreenProps {
 export function TaskDetailScreen({ task, rig }: TaskDetailScreenProps): ReactNode {
   const { serviceEntries } = useGarage('serviceEntries');
   const entries = useMemo(
-    () => sortNewestFirst(serviceEntries.filter((entry) => entry.taskIds.includes(task.id))),
+    () => listTaskEntries(serviceEntries, task.id),
     [serviceEntries, task.id],
   );
   const sections = useMemo(() => [{ title: HISTORY_TITLE, items: entries }], [entries]);

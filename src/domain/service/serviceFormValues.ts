@@ -12,6 +12,7 @@ import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
 import type { Formatter } from '@/utils/formatter';
 import { type ServiceEntry, serviceEntrySchema } from './serviceEntry';
 import { listLinkedTasks, listReceipts } from './serviceRecords';
+import { suggestSystem } from './serviceSuggestions';
 
 /** A reading of this age or older is offered instead of prefilled. */
 const STALE_READING_DAY_COUNT = 7;
@@ -72,7 +73,7 @@ export function createNewServiceValues(
     rigId: rig.id,
     taskIds: linkedTasks.map((task) => task.id),
     date: today,
-    system: system ?? linkedTasks[0]?.system ?? 'other',
+    system: system ?? suggestSystem(linkedTasks[0]),
     ...prefillMeters(context),
     cost: '',
     currency: garage.settings.currency,

@@ -19,6 +19,15 @@ export function sortNewestFirst(entries: readonly ServiceEntry[]): ServiceEntry[
     .reverse();
 }
 
+export function listRigEntries(entries: readonly ServiceEntry[], rigId: string): ServiceEntry[] {
+  return entries.filter((entry) => entry.rigId === rigId);
+}
+
+/** Returns the entries linked to the task with `taskId`, newest first. */
+export function listTaskEntries(entries: readonly ServiceEntry[], taskId: string): ServiceEntry[] {
+  return sortNewestFirst(entries.filter((entry) => entry.taskIds.includes(taskId)));
+}
+
 export function filterEntries(
   entries: readonly ServiceEntry[],
   { system, year }: LogFilter,

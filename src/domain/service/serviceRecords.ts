@@ -23,3 +23,12 @@ export function listDependentTasks(tasks: readonly Task[], entry: ServiceEntry):
     ({ lastDoneDate }) => lastDoneDate === null || lastDoneDate <= entry.date,
   );
 }
+
+/** Returns the dependent tasks of `original` that `edited` no longer links. */
+export function listUnlinkedTasks(
+  tasks: readonly Task[],
+  original: ServiceEntry,
+  edited: ServiceEntry,
+): Task[] {
+  return listDependentTasks(tasks, original).filter((task) => !edited.taskIds.includes(task.id));
+}

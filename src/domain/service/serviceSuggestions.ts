@@ -1,7 +1,12 @@
+import type { MeterKind, MeterReading } from '@/domain/meter/meterReading';
+import { getMeterDate, getRigMeters } from '@/domain/meter/rigMeters';
+import type { Rig } from '@/domain/rig/rig';
+import type { RigSystem } from '@/domain/rig/rigSystem';
 import type { Task } from '@/domain/task/task';
 import { isDue, type TaskStatus } from '@/domain/task/taskStatus';
+import type { CalendarDate } from '@/utils/calendarDate';
 import type { ServiceEntry } from './serviceEntry';
-import { sortNewestFirst } from './serviceLog';
+import { listTaskEntries, sortNewestFirst } from './serviceLog';
 import { toSearchText } from './serviceSearch';
 
 const MAX_SHOP_COUNT = 4;
@@ -35,9 +40,7 @@ export function suggestParts(
 ): string {
   const candidates = entries.filter((entry) => entry.parts !== '' && entry.id !== service.id);
   const lines = service.taskIds.flatMap((taskId) => {
-    const [latestEntry] = sortNewestFirst(
-      candidates.filter((entry) => entry.taskIds.includes(taskId)),
-    );
+    const [latestEntry] = listTaskEntries(candidates, taskId);
     return latestEntry?.parts ?? [];
   });
   return [...new Set(lines)].join('\n');
@@ -49,4 +52,19 @@ export function suggestTasks(taskStatuses: readonly TaskStatus[]): Task[] {
     .filter(({ status }) => taskStatuses.length <= MAX_TASK_COUNT || isDue(status))
     .slice(0, MAX_TASK_COUNT)
     .map(({ task }) => task);
+}
+
+export function suggestSystem(firstLinkedTask: Task | undefined): RigSystem {
+  return firstLinkedTask?.system ?? 'other';
+}
+
+/** Returns the current value of the meter, or `null` if it was read after `serviceDate`. */
+export function suggestMeterValue(
+  readings: readonly MeterReading[],
+  rig: Rig,
+  meterKind: MeterKind,
+  serviceDate: CalendarDate,
+): number | null {
+  if (getMeterDate(readings, rig, meterKind) > serviceDate) return null;
+  return getRigMeters(readings, rig)[meterKind];
 }
