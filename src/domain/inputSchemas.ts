@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { CalendarDate } from '@/utils/calendarDate';
+import type { Formatter } from '@/utils/formatter';
 import { type NumberSeparators, parseNumber } from '@/utils/parseNumber';
 import { calendarDateSchema } from './fieldSchemas';
 
@@ -55,4 +56,13 @@ export const FUTURE_DATE_MESSAGE = 'The date can’t be in the future';
 
 export function createPastDateSchema(today: CalendarDate): typeof calendarDateSchema {
   return calendarDateSchema.refine((date) => date <= today, FUTURE_DATE_MESSAGE);
+}
+
+/** Returns the text that `createOptionalNumberSchema` reads back as `value`. */
+export function formatNumberInput(value: number | null, formatter: Formatter): string {
+  return value === null ? '' : formatter.formatNumber(value);
+}
+
+export function addFieldIssue(context: z.RefinementCtx, fieldName: string, message: string): void {
+  context.addIssue({ code: 'custom', path: [fieldName], message });
 }

@@ -1,6 +1,10 @@
 import * as z from 'zod';
 
-import { createOptionalNumberSchema, createPastDateSchema } from '@/domain/inputSchemas';
+import {
+  createOptionalNumberSchema,
+  createPastDateSchema,
+  formatNumberInput,
+} from '@/domain/inputSchemas';
 import type { CalendarDate } from '@/utils/calendarDate';
 import type { Formatter } from '@/utils/formatter';
 import type { NumberSeparators } from '@/utils/parseNumber';
@@ -10,9 +14,10 @@ import { isEmptyReading, type MeterValues } from './readingChanges';
 export type MeterInputs = Record<MeterKind, string>;
 
 export function formatMeterInputs(values: MeterValues, formatter: Formatter): MeterInputs {
-  const formatInput = (value: number | null): string =>
-    value === null ? '' : formatter.formatNumber(value);
-  return { odometer: formatInput(values.odometer), genHours: formatInput(values.genHours) };
+  return {
+    odometer: formatNumberInput(values.odometer, formatter),
+    genHours: formatNumberInput(values.genHours, formatter),
+  };
 }
 
 /** Returns a schema for both meter fields, of which at least one needs a value. */

@@ -1,7 +1,11 @@
 import type * as z from 'zod';
 
 import type { Garage } from '@/domain/garage';
-import { createOptionalNumberSchema } from '@/domain/inputSchemas';
+import {
+  addFieldIssue,
+  createOptionalNumberSchema,
+  FUTURE_DATE_MESSAGE,
+} from '@/domain/inputSchemas';
 import { METER_VALUE_RULES } from '@/domain/meter/meterReading';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import { hasMeterCadence } from '@/domain/task/task';
@@ -32,7 +36,7 @@ function validateValues(
   const linkedTasks = listLinkedTasks(garage.tasks, values);
 
   // A stored date can be ahead of `today` after a change of time zone.
-  if (date > today && date !== original?.date) addError('date', 'The date can’t be in the future');
+  if (date > today && date !== original?.date) addError('date', FUTURE_DATE_MESSAGE);
   if (values.description.trim() === '' && linkedTasks.length === 0) {
     addError('description', 'Say what was done');
   }
@@ -81,7 +85,7 @@ export function createServiceFormSchema(
     .superRefine(
       (values, context) =>
         validateValues(values, garage, today, (fieldName, message) =>
-          context.addIssue({ code: 'custom', path: [fieldName], message }),
+          addFieldIssue(context, fieldName, message),
         ),
       // Also runs after an invalid number, so that the form shows every error at once.
       { when: () => true },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { calendarDateSchema } from '@/domain/fieldSchemas';
 import {
+  addFieldIssue,
   createOptionalNumberSchema,
   createRequiredNumberSchema,
   type NumberRules,
@@ -51,10 +52,6 @@ function getShortestSpanDays(interval: number, unit: DateUnit): number {
   if (unit === 'year') return interval * SHORTEST_YEAR_SPAN;
   const yearCount = Math.floor(interval / 12);
   return yearCount * SHORTEST_YEAR_SPAN + (SHORTEST_MONTH_SPANS[interval % 12] ?? 0);
-}
-
-function addFieldIssue(context: z.RefinementCtx, field: keyof Task, message: string): void {
-  context.addIssue({ code: 'custom', path: [field], message });
 }
 
 export function createMeterCadenceSchema(

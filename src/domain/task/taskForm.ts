@@ -1,6 +1,10 @@
 import * as z from 'zod';
 
-import { createPastDateSchema, createRequiredTextSchema } from '@/domain/inputSchemas';
+import {
+  createPastDateSchema,
+  createRequiredTextSchema,
+  formatNumberInput,
+} from '@/domain/inputSchemas';
 import { RIG_SYSTEMS } from '@/domain/rig/rigSystem';
 import type { SeasonStartMonths } from '@/domain/season/season';
 import type { CalendarDate } from '@/utils/calendarDate';
@@ -86,9 +90,6 @@ export function createTaskFormSchema(
 }
 
 export function createTaskFormValues(task: Task, formatter: Formatter): TaskFormValues {
-  const formatValue = (value: number | null): string =>
-    value === null ? '' : formatter.formatNumber(value);
-
   return {
     title: task.title,
     system: task.system,
@@ -98,21 +99,21 @@ export function createTaskFormValues(task: Task, formatter: Formatter): TaskForm
       meter: {
         isEnabled: hasMeterCadence(task),
         meterKind: task.meterKind ?? 'odometer',
-        meterInterval: formatValue(task.meterInterval),
-        meterLead: formatValue(task.meterLead),
-        lastDoneMeter: formatValue(task.lastDoneMeter),
+        meterInterval: formatNumberInput(task.meterInterval, formatter),
+        meterLead: formatNumberInput(task.meterLead, formatter),
+        lastDoneMeter: formatNumberInput(task.lastDoneMeter, formatter),
       },
       date: {
         isEnabled: hasDateCadence(task),
-        dateInterval: formatValue(task.dateInterval),
+        dateInterval: formatNumberInput(task.dateInterval, formatter),
         dateUnit: task.dateUnit ?? 'month',
         fixedDueDate: task.fixedDueDate,
-        dateLeadDays: formatValue(task.dateLeadDays),
+        dateLeadDays: formatNumberInput(task.dateLeadDays, formatter),
       },
       season: {
         isEnabled: hasSeasonCadence(task),
         seasons: task.seasons,
-        seasonLeadDays: formatValue(task.seasonLeadDays),
+        seasonLeadDays: formatNumberInput(task.seasonLeadDays, formatter),
       },
     },
   };

@@ -4,6 +4,7 @@ import {
   createOptionalNumberSchema,
   createRequiredNumberSchema,
   createRequiredTextSchema,
+  formatNumberInput,
   type NumberRules,
 } from '@/domain/inputSchemas';
 import type { TextContext } from '@/domain/textContext';
@@ -72,7 +73,7 @@ export function getTireFormValues(tire: Tire, context: TextContext): TireFormVal
     brand: tire.brand,
     size: tire.size,
     targetPressure: formatPressureValue(tire.targetPsi, context),
-    maxAgeYears: tire.maxAgeYears === null ? '' : context.formatter.formatNumber(tire.maxAgeYears),
+    maxAgeYears: formatNumberInput(tire.maxAgeYears, context.formatter),
   };
 }
 
