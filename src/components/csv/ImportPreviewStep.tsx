@@ -13,9 +13,10 @@ import { useFormatter } from '@/hooks/useServices';
 import { ColumnRolesSection } from './ColumnRolesSection';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { EntrySummary } from './EntrySummary';
+import { ImportEntryRow } from './ImportEntryRow';
 import { ImportNotices } from './ImportNotices';
 import { ImportOptionsCard } from './ImportOptionsCard';
-import { getOmittedRowKey, ImportEntryRow, type OmittedRow, renderOmittedRow } from './PreviewRows';
+import { getOmittedRowKey, type OmittedRow, renderOmittedRow } from './omittedRows';
 import type { ImportStepProps } from './useCsvImport';
 
 const FIRST_ENTRY_COUNT = 3;

@@ -15,7 +15,10 @@ export const DONE_BY_LABELS: Record<ServiceEntry['doneBy'], string> = {
 };
 
 /** An imported entry can lack a description. */
-export function getServiceTitle({ description, system }: ServiceEntry): string {
+export function getServiceTitle({
+  description,
+  system,
+}: Pick<ServiceEntry, 'description' | 'system'>): string {
   return description || RIG_SYSTEM_LABELS[system];
 }
 
@@ -24,7 +27,10 @@ export function describeDoneBy({ doneBy, shop }: ServiceEntry): string {
   return (doneBy === 'shop' && shop) || DONE_BY_LABELS[doneBy];
 }
 
-export function formatCost(entry: ServiceEntry, { formatter, settings }: TextContext): string {
+export function formatCost(
+  entry: Pick<ServiceEntry, 'costCents' | 'currency'>,
+  { formatter, settings }: TextContext,
+): string {
   return formatter.formatMoney(entry.costCents, entry.currency, settings.currency);
 }
 
@@ -63,4 +69,19 @@ export function describeServiceDeletion(
     ],
     ' ',
   );
+}
+
+/** Returns "Mar 1, 2025 to Apr 18, 2025", a single date, or "" if `entries` is empty. */
+export function formatEntryDateRange(
+  entries: readonly Pick<ServiceEntry, 'date'>[],
+  formatter: Formatter,
+): string {
+  if (!entries[0]) return '';
+  let firstDate = entries[0].date;
+  let lastDate = firstDate;
+  for (const { date } of entries) {
+    if (date < firstDate) firstDate = date;
+    if (date > lastDate) lastDate = date;
+  }
+  return [...new Set([firstDate, lastDate])].map(formatter.formatDate).join(' to ');
 }
