@@ -15,11 +15,20 @@ export function getById<T extends Identified>(records: readonly T[], id: string)
   return record;
 }
 
+export function collectIds(records: readonly Identified[]): Set<string> {
+  return new Set(records.map((record) => record.id));
+}
+
 /** Replaces the record with the ID of `record`, or appends `record` if there is none. */
 export function upsertRecord<T extends Identified>(records: T[], record: T): T[] {
   return findById(records, record.id)
     ? mapRecords(records, (existing) => (existing.id === record.id ? record : existing))
     : [...records, record];
+}
+
+/** Returns `records` itself if `additions` is empty. */
+export function appendRecords<T>(records: T[], additions: readonly T[]): T[] {
+  return additions.length === 0 ? records : [...records, ...additions];
 }
 
 export function updateRecord<T extends Identified>(

@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES, type CollectionName, type GarageRecords } from '@/domain/garage';
+import { collectIds } from '@/utils/records';
 import { createDamagedBackupError, describeRecord, getRecordLabel } from './backupErrors';
 
 /** `templateId`, `taskIds` and `baselineServiceId` are absent: they may name a deleted record. */
@@ -24,7 +25,7 @@ function checkUniqueIds(records: KeyedRecord[], describeIndex: (index: number) =
 
 function checkForeignKeys(collections: KeyedCollections): void {
   for (const [foreignKey, parentName] of FOREIGN_KEYS) {
-    const parentIds = new Set(collections[parentName].map((parent) => parent.id));
+    const parentIds = collectIds(collections[parentName]);
     for (const name of COLLECTION_NAMES) {
       const orphanIndex = collections[name].findIndex((record) => {
         const parentId = record[foreignKey];

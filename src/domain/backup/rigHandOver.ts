@@ -7,6 +7,7 @@ import {
 import { redactCosts } from '@/domain/redaction';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
 import { convertTaskSeasons } from '@/domain/settings/settingsChanges';
+import { appendRecords } from '@/utils/records';
 
 export interface HandOverOptions {
   /** Also governs receipt photos, because a receipt shows its cost. */
@@ -73,8 +74,9 @@ export function importRig(garage: Garage, rigGarage: Garage, createId: IdGenerat
     garage.settings.seasonStartMonths,
   );
   const records = replaceIds({ ...rigGarage, tasks }, createId);
-  const changedCollections = COLLECTION_NAMES.filter((name) => records[name].length > 0).map(
-    (name) => [name, [...garage[name], ...records[name]]],
-  );
-  return { ...garage, ...Object.fromEntries(changedCollections) };
+  const collections = COLLECTION_NAMES.map((name) => [
+    name,
+    appendRecords<object>(garage[name], records[name]),
+  ]);
+  return { ...garage, ...Object.fromEntries(collections) };
 }

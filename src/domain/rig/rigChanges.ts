@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, type Garage } from '@/domain/garage';
 import type { MeterKind } from '@/domain/meter/meterReading';
 import type { MeterValues } from '@/domain/meter/readingChanges';
 import type { RigMeters } from '@/domain/meter/rigMeters';
-import { findById, removeRecords, upsertRecord } from '@/utils/records';
+import { collectIds, findById, removeRecords, upsertRecord } from '@/utils/records';
 import { isTrailer, type Rig } from './rig';
 import { selectRigRecords } from './rigRecords';
 import { unlinkTrailers } from './towing';
@@ -29,7 +29,7 @@ export function deleteRig(garage: Garage, rigId: string): Garage {
   const rigRecords = selectRigRecords(garage, rigId);
   return COLLECTION_NAMES.reduce(
     (result, name) => {
-      const deletedIds = new Set(rigRecords[name].map(({ id }) => id));
+      const deletedIds = collectIds(rigRecords[name]);
       const records = removeRecords<{ id: string }>(result[name], ({ id }) => deletedIds.has(id));
       return { ...result, [name]: records };
     },

@@ -1,12 +1,13 @@
 import type { GarageRecords } from '@/domain/garage';
+import { collectIds } from '@/utils/records';
 
 /** Returns the rig with `rigId` and every record that belongs to it. */
 export function selectRigRecords(records: GarageRecords, rigId: string): GarageRecords {
   const belongsToRig = (record: { rigId: string }): boolean => record.rigId === rigId;
   const serviceEntries = records.serviceEntries.filter(belongsToRig);
   const tires = records.tires.filter(belongsToRig);
-  const serviceIds = new Set(serviceEntries.map((entry) => entry.id));
-  const tireIds = new Set(tires.map((tire) => tire.id));
+  const serviceIds = collectIds(serviceEntries);
+  const tireIds = collectIds(tires);
 
   return {
     rigs: records.rigs.filter((rig) => rig.id === rigId),

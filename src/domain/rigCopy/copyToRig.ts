@@ -1,5 +1,6 @@
 import type { Garage, IdGenerator } from '@/domain/garage';
 import type { CalendarDate } from '@/utils/calendarDate';
+import { appendRecords } from '@/utils/records';
 import { type CopyCandidate, isCopyable } from './copyCandidates';
 import { adaptTask, type CopyRigs } from './taskCopy';
 
@@ -24,11 +25,6 @@ export function getCopySelection(
     else selection.checklistTemplates.push(candidate.template);
   }
   return selection;
-}
-
-/** Returns `records` itself if `additions` is empty, so storage skips the write. */
-function appendRecords<T>(records: T[], additions: T[]): T[] {
-  return additions.length === 0 ? records : [...records, ...additions];
 }
 
 export function copyToRig(garage: Garage, selection: CopySelection, options: CopyOptions): Garage {

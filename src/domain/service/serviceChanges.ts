@@ -4,7 +4,14 @@ import { type DecreaseCauses, deleteReading, saveReading } from '@/domain/meter/
 import type { ReadingInput } from '@/domain/meter/readingConflicts';
 import type { Photo, ReceiptPhoto } from '@/domain/photo/photo';
 import type { Task } from '@/domain/task/task';
-import { findById, getById, mapRecords, removeRecords, upsertRecord } from '@/utils/records';
+import {
+  appendRecords,
+  findById,
+  getById,
+  mapRecords,
+  removeRecords,
+  upsertRecord,
+} from '@/utils/records';
 import type { ServiceEntry } from './serviceEntry';
 import { listReceipts } from './serviceRecords';
 import { applyServiceToTask, type NextDueDates } from './taskEffects';
@@ -46,7 +53,7 @@ function replaceReceipts(
   const addedPhotos = photos
     .filter((photo) => !storedPaths.has(photo.fileUri))
     .map((photo) => ({ ...photo, id: createId(), serviceId: entry.id }));
-  return addedPhotos.length === 0 ? retainedPhotos : [...retainedPhotos, ...addedPhotos];
+  return appendRecords(retainedPhotos, addedPhotos);
 }
 
 /** The baseline's values remain: the owner is asked to check them. */

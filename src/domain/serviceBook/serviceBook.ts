@@ -9,7 +9,7 @@ import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { sortNewestFirst } from '@/domain/service/serviceLog';
 import type { Tire } from '@/domain/tire/tire';
 import { type CalendarDate, toCalendarDate } from '@/utils/calendarDate';
-import { getById } from '@/utils/records';
+import { collectIds, getById } from '@/utils/records';
 import { type BookOptions, getBookRange, shouldIncludeReceipts } from './bookOptions';
 import { type DateRange, isInRange } from './dateRange';
 import { type LastDone, listLastDone } from './lastDone';
@@ -45,7 +45,7 @@ export function selectServiceHistory(
   const entries = records.serviceEntries.filter(
     (entry) => entry.rigId === rigId && isInRange(entry.date, range),
   );
-  const entryIds = new Set(entries.map((entry) => entry.id));
+  const entryIds = collectIds(entries);
   return {
     entries,
     receipts: records.receiptPhotos.filter((photo) => entryIds.has(photo.serviceId)),

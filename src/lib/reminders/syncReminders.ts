@@ -2,6 +2,7 @@ import type { ReminderScheduler } from '@/device/reminderScheduler';
 import type { MeterReminder } from '@/domain/reminder/meterReminders';
 import { getNotificationId, type Reminder } from '@/domain/reminder/reminder';
 import type { Task } from '@/domain/task/task';
+import { collectIds } from '@/utils/records';
 import { type ScheduledReminder, toScheduledReminder } from './scheduledReminder';
 
 export interface SyncContext {
@@ -27,7 +28,7 @@ export async function cancelDeletedTaskReminders(
   { scheduler, records }: SyncContext,
   tasks: readonly Task[],
 ): Promise<void> {
-  const taskIds = new Set(tasks.map((task) => task.id));
+  const taskIds = collectIds(tasks);
   for (const { notificationId, taskId } of records.values()) {
     if (taskId === null || taskIds.has(taskId)) continue;
     await scheduler.cancelAllForTask(taskId);
