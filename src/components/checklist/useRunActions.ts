@@ -42,9 +42,7 @@ export function useRunActions(run: ChecklistRun, rig: Rig): RunActions {
       (garage) => finishRun(garage, run.id, finishedAt),
       'Checklist finished',
     );
-    if (!isSaved) return;
-    if (run.kind === 'other') closeScreen();
-    else await offerService();
+    if (isSaved) await offerService();
   }
 
   async function confirmAndDiscard(): Promise<void> {

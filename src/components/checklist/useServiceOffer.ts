@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 
-import type { ChecklistRun } from '@/domain/checklist/checklist';
+import { CHECKLIST_SERVICE_SYSTEMS, type ChecklistRun } from '@/domain/checklist/checklist';
 import { selectDueSeasonTasks } from '@/domain/checklist/dueSeasonTasks';
 import type { Rig } from '@/domain/rig/rig';
-import type { RigSystem } from '@/domain/rig/rigSystem';
 import { closeScreen } from '@/hooks/navigation';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useTaskStatuses } from '@/hooks/useTaskStatuses';
 import { formatCount, joinParts } from '@/utils/text';
 
-const SEASONAL_SERVICE_SYSTEM: RigSystem = 'water_plumbing';
-
-/** Returns a function that offers to log `run` as a service, then leaves the run's screen. */
+/** Returns a function that offers to log a seasonal `run` as a service, then leaves the screen. */
 export function useServiceOffer(run: ChecklistRun, rig: Rig): () => Promise<void> {
   const requestConfirmation = useConfirmation();
   const taskStatuses = useTaskStatuses(rig);
 
   return async function offerService() {
+    const system = CHECKLIST_SERVICE_SYSTEMS[run.kind];
+    if (system === null) return closeScreen();
+
     const taskIds = selectDueSeasonTasks(taskStatuses).map((task) => task.id);
     const isAccepted = await requestConfirmation({
       title: 'Log this as a service?',
@@ -38,7 +38,7 @@ export function useServiceOffer(run: ChecklistRun, rig: Rig): () => Promise<void
         rigId: rig.id,
         suggestedTaskIds: taskIds.join(','),
         description: run.name,
-        system: SEASONAL_SERVICE_SYSTEM,
+        system,
       },
     });
   };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { allowMissing, idSchema, timestampSchema } from '@/domain/fieldSchemas';
+import type { RigSystem } from '@/domain/rig/rigSystem';
 
 export const CHECKLIST_KINDS = ['winterize', 'dewinterize', 'other'] as const;
 export type ChecklistKind = (typeof CHECKLIST_KINDS)[number];
@@ -9,6 +10,13 @@ export const CHECKLIST_KIND_LABELS: Record<ChecklistKind, string> = {
   winterize: 'Winterize',
   dewinterize: 'De-winterize',
   other: 'Other',
+};
+
+/** The system under which a finished run can be logged as a service; `null` if none is offered. */
+export const CHECKLIST_SERVICE_SYSTEMS: Record<ChecklistKind, RigSystem | null> = {
+  winterize: 'water_plumbing',
+  dewinterize: 'water_plumbing',
+  other: null,
 };
 
 export const checklistTemplateSchema = z.object({
