@@ -1,6 +1,6 @@
 import { describeTemplate } from '@/domain/checklist/checklistText';
+import { describeIntervals } from '@/domain/task/intervalText';
 import { hasDateInterval, hasMeterCadence, hasSeasonCadence } from '@/domain/task/task';
-import { describeIntervals } from '@/domain/task/taskText';
 import type { Formatter } from '@/utils/formatter';
 import { formatCount, joinParts } from '@/utils/text';
 import type { CopyCandidate } from './copyCandidates';

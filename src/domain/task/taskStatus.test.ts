@@ -1,8 +1,9 @@
 import type { Rig } from '@/domain/rig/rig';
 import { buildGarage, buildRig, buildTask, buildTextContext, TODAY } from '@test/builders';
+import { describeIntervals } from './intervalText';
 import { MAX_DATE_UNIT_COUNT, type Task } from './task';
 import { createStatusContext, getTaskStatus, listTaskStatuses } from './taskStatus';
-import { describeIntervals, describeSchedule, describeTaskStatus } from './taskText';
+import { describeSchedule, describeTaskStatus } from './taskText';
 
 const textContext = buildTextContext();
 

@@ -4,10 +4,9 @@ import {
   getMeterUnit,
 } from '@/domain/meter/meterText';
 import type { Rig } from '@/domain/rig/rig';
-import { SEASONS } from '@/domain/season/season';
 import type { TextContext } from '@/domain/textContext';
 import type { Formatter } from '@/utils/formatter';
-import { formatCount, formatList, joinParts } from '@/utils/text';
+import { formatCount, joinParts } from '@/utils/text';
 import type {
   CadenceStatus,
   DateDueStatus,
@@ -15,14 +14,6 @@ import type {
   Status,
   UnknownDueStatus,
 } from './cadenceStatus';
-import {
-  type Cadence,
-  CADENCES,
-  hasDateInterval,
-  hasMeterCadence,
-  hasSeasonCadence,
-  type Task,
-} from './task';
 import { findFirstDueDate, findMeterCadence, isDue, type TaskStatus } from './taskStatus';
 
 export const STATUS_LABELS: Record<Status, string> = {
@@ -128,32 +119,4 @@ export function describeSchedule(taskStatus: TaskStatus, context: TextContext): 
     status === 'overdue' && 'Already overdue',
     unknownCadence && MISSING_INPUT_MESSAGES[unknownCadence.missingInput],
   ]);
-}
-
-/** Returns "Every 5,000 mi or 12 months" for those of `cadences` that `task` has. */
-export function describeIntervals(
-  task: Task,
-  rig: Rig,
-  formatter: Formatter,
-  cadences: readonly Cadence[] = CADENCES,
-): string {
-  const intervals: string[] = [];
-  if (cadences.includes('meter') && hasMeterCadence(task)) {
-    intervals.push(
-      formatMeterValue(task.meterInterval, getMeterUnit(rig, task.meterKind), formatter),
-    );
-  }
-  if (cadences.includes('date') && hasDateInterval(task)) {
-    const omitsCount = task.dateInterval === 1 && intervals.length === 0;
-    intervals.push(omitsCount ? task.dateUnit : formatCount(task.dateInterval, task.dateUnit));
-  }
-  if (cadences.includes('season') && hasSeasonCadence(task)) {
-    intervals.push(formatList(SEASONS.filter((season) => task.seasons.includes(season))));
-  }
-  const hasFixedDate = cadences.includes('date') && task.fixedDueDate !== null;
-  if (intervals.length === 0) return hasFixedDate ? 'On a set date' : 'Doesn’t repeat';
-
-  const intervalText = formatList(intervals, 'or');
-  if (!hasFixedDate) return `Every ${intervalText}`;
-  return `On a set date, ${hasDateInterval(task) ? 'then' : 'or'} every ${intervalText}`;
 }

@@ -3,7 +3,7 @@ import { formatRunProgress } from '@/domain/checklist/checklistText';
 import { describeRigMeters } from '@/domain/meter/meterText';
 import { describeRange } from '@/domain/serviceBook/dateRange';
 import type { ServiceBook } from '@/domain/serviceBook/serviceBook';
-import { describeIntervals } from '@/domain/task/taskText';
+import { describeIntervals } from '@/domain/task/intervalText';
 import type { TextContext } from '@/domain/textContext';
 import { getTireAgeYears } from '@/domain/tire/tireStatus';
 import { formatPressure, formatTireAge } from '@/domain/tire/tireText';
