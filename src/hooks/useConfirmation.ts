@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useAdapters } from './useServices';
 
-interface ConfirmationRequest {
+export interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

@@ -7,6 +7,7 @@ import type { Rig } from '@/domain/rig/rig';
 import { closeScreen } from '@/hooks/navigation';
 import { useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedCommit } from '@/hooks/useConfirmedCommit';
 import { useAdapters } from '@/hooks/useServices';
 import { formatCount } from '@/utils/text';
 import { useServiceOffer } from './useServiceOffer';
@@ -20,6 +21,7 @@ export function useRunActions(run: ChecklistRun, rig: Rig): RunActions {
   const { clock } = useAdapters();
   const commitWithToast = useCommitWithToast();
   const requestConfirmation = useConfirmation();
+  const confirmAndCommit = useConfirmedCommit();
   const offerService = useServiceOffer(run, rig);
   const isBusyRef = useRef(false);
   const doneCount = countDoneItems(run);
@@ -47,15 +49,15 @@ export function useRunActions(run: ChecklistRun, rig: Rig): RunActions {
 
   async function confirmAndDiscard(): Promise<void> {
     const noteCount = run.items.filter((item) => item.note !== '').length;
-    const isConfirmed = await requestConfirmation({
+    const isDiscarded = await confirmAndCommit({
       title: 'Discard this run?',
       message: `This deletes the run, with ${formatCount(doneCount, 'check mark')} and ${formatCount(noteCount, 'note')}. Your checklists and past runs stay.`,
       confirmLabel: 'Discard',
       isDestructive: true,
+      change: (garage) => discardRun(garage, run.id),
+      successMessage: 'Run discarded',
     });
-    if (!isConfirmed) return;
-    const isSaved = await commitWithToast((garage) => discardRun(garage, run.id), 'Run discarded');
-    if (isSaved) closeScreen();
+    if (isDiscarded) closeScreen();
   }
 
   /** Ignores a second tap, which would open a second dialog or close a second screen. */

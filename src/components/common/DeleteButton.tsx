@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Garage, GarageChange } from '@/domain/garage';
 import { closeScreen } from '@/hooks/navigation';
-import { useCommitWithToast } from '@/hooks/useCommitWithToast';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedCommit } from '@/hooks/useConfirmedCommit';
 import { useServices } from '@/hooks/useServices';
 import { Button } from './Button';
 
@@ -28,17 +27,18 @@ export function DeleteButton({
   onDeleted = closeScreen,
 }: DeleteButtonProps): ReactNode {
   const { garageStore } = useServices();
-  const requestConfirmation = useConfirmation();
-  const commitWithToast = useCommitWithToast();
+  const confirmAndCommit = useConfirmedCommit();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await confirmAndCommit({
       title: dialogTitle,
       message: getDialogMessage(garageStore.getGarage()),
       confirmLabel: 'Delete',
       isDestructive: true,
+      change,
+      successMessage,
     });
-    if (isConfirmed && (await commitWithToast(change, successMessage))) onDeleted();
+    if (isDeleted) onDeleted();
   }
 
   return (

@@ -3,7 +3,7 @@ import type { Task } from '@/domain/task/task';
 import { setTaskArchived, skipSeason } from '@/domain/task/taskChanges';
 import { describeSkip } from '@/domain/task/taskDetailText';
 import { useCommitWithToast } from '@/hooks/useCommitWithToast';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedCommit } from '@/hooks/useConfirmedCommit';
 import { useTextContext } from '@/hooks/useGarage';
 import { useToday } from '@/hooks/useToday';
 
@@ -14,7 +14,7 @@ interface TaskActions {
 
 export function useTaskActions(task: Task, rig: Rig): TaskActions {
   const commitWithToast = useCommitWithToast();
-  const requestConfirmation = useConfirmation();
+  const confirmAndCommit = useConfirmedCommit();
   const textContext = useTextContext();
   const today = useToday();
 
@@ -25,13 +25,13 @@ export function useTaskActions(task: Task, rig: Rig): TaskActions {
     },
 
     async confirmSkip() {
-      const isConfirmed = await requestConfirmation({
+      await confirmAndCommit({
         title: 'Skip this season?',
         message: describeSkip(task, rig, today, textContext),
         confirmLabel: 'Skip',
+        change: (garage) => skipSeason(garage, task.id, today),
+        successMessage: 'Season skipped',
       });
-      if (!isConfirmed) return;
-      await commitWithToast((garage) => skipSeason(garage, task.id, today), 'Season skipped');
     },
   };
 }

@@ -7,8 +7,7 @@ import { getPressureLevel } from '@/domain/tire/pressure';
 import { deletePressureReading } from '@/domain/tire/pressureChanges';
 import type { PressureReading } from '@/domain/tire/tire';
 import { describeDeficit, formatPressure, formatTemperature } from '@/domain/tire/tireText';
-import { useCommitWithToast } from '@/hooks/useCommitWithToast';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedCommit } from '@/hooks/useConfirmedCommit';
 import { useTextContext } from '@/hooks/useGarage';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { PRESSURE_COLORS } from './pressureColors';
@@ -20,22 +19,21 @@ interface PressureReadingRowProps {
 
 export function PressureReadingRow({ reading, targetPsi }: PressureReadingRowProps): ReactNode {
   const textContext = useTextContext();
-  const requestConfirmation = useConfirmation();
-  const commitWithToast = useCommitWithToast();
+  const confirmAndCommit = useConfirmedCommit();
   const title = `${formatPressure(reading.psi, textContext)} ${formatTemperature(reading)}`;
   const date = textContext.formatter.formatDate(toCalendarDate(reading.date));
   const deficit = describeDeficit(reading.psi, targetPsi, textContext);
   const color = PRESSURE_COLORS[getPressureLevel(reading.psi, targetPsi)];
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    await confirmAndCommit({
       title: 'Delete this reading?',
       message: `${title} on ${date} will be deleted.`,
       confirmLabel: 'Delete',
       isDestructive: true,
+      change: (garage) => deletePressureReading(garage, reading.id),
+      successMessage: 'Reading deleted',
     });
-    if (!isConfirmed) return;
-    await commitWithToast((garage) => deletePressureReading(garage, reading.id), 'Reading deleted');
   }
 
   return (
