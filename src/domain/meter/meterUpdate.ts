@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { IdGenerator } from '@/domain/garage';
-import { createOptionalNumberSchema, createRequiredNumberSchema } from '@/domain/inputSchemas';
+import { createRequiredNumberSchema } from '@/domain/inputSchemas';
 import { isTrailer, type Rig } from '@/domain/rig/rig';
 import { convertDistance } from '@/domain/units';
 import type { CalendarDate } from '@/utils/calendarDate';
@@ -11,7 +11,7 @@ import { getById } from '@/utils/records';
 import { METER_VALUE_RULES, type MeterReading } from './meterReading';
 import { createCurrentReading, type MeterValues } from './readingChanges';
 import type { ReadingInput } from './readingConflicts';
-import { createMeterInputsSchema, type MeterInputs } from './readingForm';
+import { createMeterInputsSchema, type MeterInputs, parseMeterInput } from './readingForm';
 import { addTripDistance } from './towedDistance';
 
 const DISTANCE_MODES = ['trip', 'total'] as const;
@@ -48,11 +48,6 @@ export function createMeterUpdateValues({ rig, trailers }: MeterUpdateContext): 
     distanceMode: isTrailer(rig) ? 'trip' : 'total',
     trips: trailers.map(({ id }) => ({ trailerId: id, isTowed: false, distance: null })),
   };
-}
-
-/** Returns the value of a meter field for a preview, or `null` if `text` is blank or invalid. */
-export function parseMeterInput(text: string, separators: NumberSeparators): number | null {
-  return createOptionalNumberSchema(separators, METER_VALUE_RULES).safeParse(text).data ?? null;
 }
 
 /** Returns the distance driven up to `odometerText` in the unit of `trailer`, or "" if unknown. */

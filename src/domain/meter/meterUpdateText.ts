@@ -2,7 +2,8 @@ import type { Rig } from '@/domain/rig/rig';
 import type { CalendarDate } from '@/utils/calendarDate';
 import type { MeterKind } from './meterReading';
 import { formatMeterValue, getMeterUnit } from './meterText';
-import { type MeterUpdateContext, parseMeterInput } from './meterUpdate';
+import type { MeterUpdateContext } from './meterUpdate';
+import { parseMeterInput } from './readingForm';
 import { getMeterDate, getRigMeters } from './rigMeters';
 import { addTripDistance } from './towedDistance';
 

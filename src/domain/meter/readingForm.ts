@@ -40,3 +40,8 @@ export function createReadingFormSchema(
   const dateSchema = createPastDateSchema(today);
   return createMeterInputsSchema(separators).and(z.object({ date: dateSchema }));
 }
+
+/** Returns the value of a meter field for a preview, or `null` if `text` is blank or invalid. */
+export function parseMeterInput(text: string, separators: NumberSeparators): number | null {
+  return createOptionalNumberSchema(separators, METER_VALUE_RULES).safeParse(text).data ?? null;
+}

@@ -1,5 +1,5 @@
 import type { Garage } from '@/domain/garage';
-import { parseMeterInput } from '@/domain/meter/meterUpdate';
+import { parseMeterInput } from '@/domain/meter/readingForm';
 import { hasMeterCadence, type Task } from '@/domain/task/task';
 import { createStatusContext, getTaskStatus } from '@/domain/task/taskStatus';
 import { describeDueValues } from '@/domain/task/taskText';
