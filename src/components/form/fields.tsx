@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { CheckboxChips, type CheckboxChipsProps, RadioChips } from '@/components/input/ChipGroup';
 import { DateBox, type DateBoxProps } from '@/components/input/DateBox';
@@ -8,14 +14,30 @@ import { SelectBox, type SelectBoxProps } from '@/components/input/Select';
 import { SwitchRow, type SwitchRowProps } from '@/components/input/SwitchRow';
 import { TextBox, type TextBoxProps } from '@/components/input/TextBox';
 
+interface FieldReference<Values extends FieldValues> {
+  control: Control<Values, unknown, unknown>;
+  name: FieldPath<Values>;
+}
+
+interface FieldBinding<Value> {
+  value: Value;
+  onChange: (value: unknown) => void;
+  error: string | undefined;
+}
+
 /** The props of an input whose value and error come from the form field `name`. */
 type FieldProps<Values extends FieldValues, InputProps> = Omit<
   InputProps,
-  'value' | 'onChange' | 'error'
-> & {
-  control: Control<Values, unknown, unknown>;
-  name: FieldPath<Values>;
-};
+  keyof FieldBinding<unknown>
+> &
+  FieldReference<Values>;
+
+function useFieldBinding<Values extends FieldValues>(
+  reference: FieldReference<Values>,
+): FieldBinding<FieldPathValue<Values, FieldPath<Values>>> {
+  const { field, fieldState } = useController(reference);
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -65,15 +87,8 @@ export function SelectField<Values extends FieldValues>({
   name,
   ...inputProps
 }: FieldProps<Values, SelectBoxProps<OptionValue>>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <SelectBox
-      {...inputProps}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  const binding = useFieldBinding({ control, name });
+  return <SelectBox {...inputProps} {...binding} />;
 }
 
 export function RadioChipsField<Values extends FieldValues>({
@@ -81,15 +96,8 @@ export function RadioChipsField<Values extends FieldValues>({
   name,
   ...inputProps
 }: FieldProps<Values, SelectBoxProps<OptionValue>>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <RadioChips
-      {...inputProps}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  const binding = useFieldBinding({ control, name });
+  return <RadioChips {...inputProps} {...binding} />;
 }
 
 export function CheckboxChipsField<Values extends FieldValues>({
@@ -97,15 +105,8 @@ export function CheckboxChipsField<Values extends FieldValues>({
   name,
   ...inputProps
 }: FieldProps<Values, CheckboxChipsProps<OptionValue>>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <CheckboxChips
-      {...inputProps}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  const binding = useFieldBinding({ control, name });
+  return <CheckboxChips {...inputProps} {...binding} />;
 }
 
 export function DateField<Values extends FieldValues>({
@@ -114,17 +115,9 @@ export function DateField<Values extends FieldValues>({
   isOptional,
   ...inputProps
 }: FieldProps<Values, DateBoxProps> & { isOptional?: boolean }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const clearDate = isOptional ? () => field.onChange(null) : undefined;
-  return (
-    <DateBox
-      {...inputProps}
-      value={field.value}
-      onChange={field.onChange}
-      onClear={clearDate}
-      error={fieldState.error?.message}
-    />
-  );
+  const binding = useFieldBinding({ control, name });
+  const clearDate = isOptional ? () => binding.onChange(null) : undefined;
+  return <DateBox {...inputProps} {...binding} onClear={clearDate} />;
 }
 
 export function SwitchField<Values extends FieldValues>({
