@@ -119,12 +119,18 @@ export function detectColumnRoles(
 ): ColumnRole[] {
   const ruleIndexes = headers.map((header) => (header === '' ? -1 : findRuleIndex(header)));
   const headerRoles = ruleIndexes.flatMap((ruleIndex) => HEADER_RULES[ruleIndex]?.[0] ?? []);
+  const hasPartsCost = headers.some(
+    (header) => /part/i.test(header) && findHeaderRole(header) === 'costPart',
+  );
   const columnRoles = headers.map((): ColumnRole => 'labeledNote');
 
   HEADER_RULES.forEach(([headerRole], ruleIndex) => {
     ruleIndexes.forEach((columnRuleIndex, columnIndex) => {
       if (columnRuleIndex !== ruleIndex) return;
-      const role = refineRole(headerRole, listSampleCells(rows, columnIndex), headerRoles);
+      const role =
+        headerRole === 'parts' && hasPartsCost
+          ? headerRole
+          : refineRole(headerRole, listSampleCells(rows, columnIndex), headerRoles);
       const isAssigned = columnRoles.includes(role);
       if (role === 'cost' && isAssigned) columnRoles[columnIndex] = 'costPart';
       else if (!isAssigned || isRepeatableRole(role)) columnRoles[columnIndex] = role;

@@ -85,6 +85,7 @@ describe('cost columns', () => {
     ['Parts,Labor,Shop fees,Other cost', '40,60,5,3', 10_800],
     ['Parts,Labor,Total w/ tax', '40,60,108', 10_800],
     ['Parts,Labor,Total incl. labor', '40,60,100', 10_000],
+    ['Parts,Parts cost,Labor', '51372,40,60', 10_000],
     ['Item,Cost', '17,', 0],
     ['Maintenance,Repairs', '40,60', 10_000],
   ])('reads %s "%s" as %i cents', async (headers, cells, costCents) => {
