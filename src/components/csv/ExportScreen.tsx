@@ -8,6 +8,7 @@ import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
+import { createRigOptions } from '@/components/input/options';
 import { SelectRow } from '@/components/input/Select';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { EXPORT_HEADERS } from '@/domain/csv/serviceLogCsv';
@@ -48,10 +49,7 @@ export function ExportScreen({ rigId }: ExportScreenProps): ReactNode {
           <SelectRow
             icon={rig ? RIG_TYPE_ICONS[rig.type] : 'garage-variant'}
             label="Rig"
-            options={[
-              { value: null, label: 'All rigs' },
-              ...rigs.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
+            options={[{ value: null, label: 'All rigs' }, ...createRigOptions(rigs)]}
             value={selectedRigId}
             onChange={setSelectedRigId}
           />

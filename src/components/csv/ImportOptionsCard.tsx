@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
-import { createOptions } from '@/components/input/options';
+import { createRigOptions, DISTANCE_UNIT_OPTIONS } from '@/components/input/options';
 import { SelectRow } from '@/components/input/Select';
 import { SwitchRow } from '@/components/input/SwitchRow';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { getExcerpt } from '@/domain/csv/cells/textCell';
 import { listCurrencyOptions } from '@/domain/settings/currencies';
-import { DISTANCE_UNIT_LABELS } from '@/domain/units';
 import { useGarage } from '@/hooks/useGarage';
 import { findById } from '@/utils/records';
 import { formatCount } from '@/utils/text';
 import type { ImportStepProps } from './useCsvImport';
 
-const DISTANCE_OPTIONS = createOptions(DISTANCE_UNIT_LABELS);
 /** The picker is not virtualized, and a column marked as the vehicle by mistake has many values. */
 const MAX_VEHICLE_OPTION_COUNT = 100;
 
@@ -39,14 +37,14 @@ export function ImportOptionsCard({ csvImport, draft }: ImportStepProps): ReactN
       <SelectRow
         icon={RIG_TYPE_ICONS[draft.rig.type]}
         label="Import into"
-        options={rigs.map((rig) => ({ value: rig.id, label: rig.name }))}
+        options={createRigOptions(rigs)}
         value={draft.rig.id}
         onChange={(rigId) => updateDraft({}, findById(rigs, rigId))}
       />
       <SelectRow
         icon="map-marker-distance"
         label="Distances are in"
-        options={DISTANCE_OPTIONS}
+        options={DISTANCE_UNIT_OPTIONS}
         value={units.distanceUnit}
         onChange={(distanceUnit) => updateDraft({ distanceUnit })}
       />

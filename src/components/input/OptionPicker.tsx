@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/common/AppText';
@@ -8,6 +8,7 @@ import { Hint } from '@/components/common/Hint';
 import { Icon } from '@/components/common/Icon';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { Touchable } from '@/components/common/Touchable';
+import { useSheetState } from '@/hooks/useSheetState';
 import { getOptionLabel, type Option, type OptionValue } from './options';
 
 export interface SelectionProps<Value extends OptionValue> {
@@ -29,23 +30,18 @@ export function OptionPicker<Value extends OptionValue>({
   onChange,
   renderTrigger,
 }: OptionPickerProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  const { isSheetOpen, openSheet, closeSheet } = useSheetState();
 
   function selectOption(option: Option<Value>): void {
-    setIsOpen(false);
+    closeSheet();
     if (option.value !== value) onChange(option.value);
   }
 
   return (
     <>
       {renderTrigger(getOptionLabel(options, value), openSheet)}
-      {isOpen && (
-        <ModalSheet title={label} onClose={() => setIsOpen(false)}>
+      {isSheetOpen && (
+        <ModalSheet title={label} onClose={closeSheet}>
           <Card>
             {options.map((option) => (
               <Touchable

@@ -1,5 +1,7 @@
 import { type IconName, RIG_SYSTEM_ICONS } from '@/constants/icons';
+import type { Rig, RigType } from '@/domain/rig/rig';
 import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
+import { DISTANCE_UNIT_LABELS } from '@/domain/units';
 
 export type OptionValue = string | number | null;
 
@@ -22,6 +24,13 @@ export function createOptions<Value extends string>(
   }));
 }
 
+export function createRigOptions(
+  rigs: readonly Rig[],
+  icons?: Record<RigType, IconName>,
+): Option<string>[] {
+  return rigs.map(({ id, name, type }) => ({ value: id, label: name, icon: icons?.[type] }));
+}
+
 export function getOptionLabel<Value extends OptionValue>(
   options: readonly Option<Value>[],
   value: Value,
@@ -30,3 +39,4 @@ export function getOptionLabel<Value extends OptionValue>(
 }
 
 export const RIG_SYSTEM_OPTIONS = createOptions(RIG_SYSTEM_LABELS, RIG_SYSTEM_ICONS);
+export const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNIT_LABELS);

@@ -5,14 +5,12 @@ import { Card, CardContent } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { NumberField, SwitchField } from '@/components/form/fields';
 import { RadioChips } from '@/components/input/ChipGroup';
-import { createOptions } from '@/components/input/options';
+import { DISTANCE_UNIT_OPTIONS } from '@/components/input/options';
 import { RIG_SYSTEM_ICONS } from '@/constants/icons';
 import { getMeterLabel } from '@/domain/meter/meterText';
 import { isTrailer } from '@/domain/rig/rig';
-import { DISTANCE_UNIT_LABELS, type DistanceUnit } from '@/domain/units';
+import type { DistanceUnit } from '@/domain/units';
 import type { RigFormControl } from './useRigForm';
-
-const UNIT_OPTIONS = createOptions(DISTANCE_UNIT_LABELS);
 
 interface RigMeterFieldsProps {
   control: RigFormControl;
@@ -33,7 +31,7 @@ export function RigMeterFields({ control, confirmUnitChange }: RigMeterFieldsPro
         <RadioChips
           label="Distance unit"
           isLabelHidden
-          options={UNIT_OPTIONS}
+          options={DISTANCE_UNIT_OPTIONS}
           value={unitField.value}
           onChange={(unit) => void changeUnit(unit)}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { SelectField } from '@/components/form/fields';
-import { createOptions } from '@/components/input/options';
+import { createOptions, createRigOptions } from '@/components/input/options';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { isTrailer, RIG_TYPE_LABELS } from '@/domain/rig/rig';
 import { listTowVehicles } from '@/domain/rig/towing';
@@ -21,11 +21,7 @@ interface RigTypeFieldsProps {
 export function RigTypeFields({ control, rigId }: RigTypeFieldsProps): ReactNode {
   const { rigs } = useGarage('rigs');
   const isTrailerType = isTrailer({ type: useWatch({ control, name: 'type' }) });
-  const vehicleOptions = listTowVehicles(rigs, rigId).map((vehicle) => ({
-    value: vehicle.id,
-    label: vehicle.name,
-    icon: RIG_TYPE_ICONS[vehicle.type],
-  }));
+  const vehicleOptions = createRigOptions(listTowVehicles(rigs, rigId), RIG_TYPE_ICONS);
 
   return (
     <>

@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList, type ListSection } from '@/components/common/GroupedList';
 import { FormFooter } from '@/components/form/FormFooter';
+import { createRigOptions } from '@/components/input/options';
 import { SelectBox } from '@/components/input/Select';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import type { Rig } from '@/domain/rig/rig';
@@ -52,11 +53,7 @@ export function RigCopyForm({
       <SelectBox
         label="Copy from"
         hint="Tasks keep their intervals and notes, but not when they were last done. Check each copy against this rig’s manual."
-        options={sourceRigs.map(({ id, name, type }) => ({
-          value: id,
-          label: name,
-          icon: RIG_TYPE_ICONS[type],
-        }))}
+        options={createRigOptions(sourceRigs, RIG_TYPE_ICONS)}
         value={sourceRig.id}
         onChange={(rigId) => actions.changeSourceRig(getById(sourceRigs, rigId))}
       />

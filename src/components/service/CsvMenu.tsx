@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { ModalSheet } from '@/components/common/ModalSheet';
 import { Chip } from '@/components/input/Chip';
+import { useSheetState } from '@/hooks/useSheetState';
 import { openCsvScreen } from './serviceNavigation';
 
 const MENU_ITEMS = [
@@ -27,12 +27,7 @@ interface CsvMenuProps {
 }
 
 export function CsvMenu({ rigId }: CsvMenuProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  const { isSheetOpen, openSheet, closeSheet } = useSheetState();
 
   return (
     <>
@@ -40,10 +35,10 @@ export function CsvMenu({ rigId }: CsvMenuProps): ReactNode {
         icon="swap-vertical"
         label="CSV"
         accessibilityLabel="CSV import and export"
-        onPress={openMenu}
+        onPress={openSheet}
       />
-      {isOpen && (
-        <ModalSheet title="Spreadsheets" onClose={() => setIsOpen(false)}>
+      {isSheetOpen && (
+        <ModalSheet title="Spreadsheets" onClose={closeSheet}>
           <Card>
             {MENU_ITEMS.map(({ operation, ...rowProps }) => (
               <ListRow
@@ -51,7 +46,7 @@ export function CsvMenu({ rigId }: CsvMenuProps): ReactNode {
                 {...rowProps}
                 hasChevron
                 onPress={() => {
-                  setIsOpen(false);
+                  closeSheet();
                   openCsvScreen(operation, rigId);
                 }}
               />

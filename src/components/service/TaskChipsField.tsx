@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ModalSheet } from '@/components/common/ModalSheet';
@@ -13,6 +12,7 @@ import { listLinkedTasks } from '@/domain/service/serviceRecords';
 import { suggestSystem, suggestTasks } from '@/domain/service/serviceSuggestions';
 import type { Task } from '@/domain/task/task';
 import { useGarage } from '@/hooks/useGarage';
+import { useSheetState } from '@/hooks/useSheetState';
 import { useTaskStatuses } from '@/hooks/useTaskStatuses';
 import { findById, groupRecords } from '@/utils/records';
 import type { ServiceForm } from './useServiceForm';
@@ -39,7 +39,7 @@ export function TaskChipsField({
     name: 'taskIds',
     rules: { deps: ['odometer', 'genHours', 'description', 'nextDueDates'] },
   });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isSheetOpen, openSheet, closeSheet } = useSheetState();
   // State, so that a chip keeps its position when it is toggled.
   const [initialTaskIds] = useState(() => [
     ...field.value,
@@ -63,11 +63,6 @@ export function TaskChipsField({
     field.onChange(taskIds);
   }
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   const selectionProps = { value: field.value, onChange: setTaskIds };
   return (
     <>
@@ -77,7 +72,7 @@ export function TaskChipsField({
         )}
       </CheckboxChips>
       {isSheetOpen && (
-        <ModalSheet title="Tasks done" onClose={() => setIsSheetOpen(false)}>
+        <ModalSheet title="Tasks done" onClose={closeSheet}>
           {[...groupRecords(activeTasks, (task) => task.system)].map(([system, systemTasks]) => (
             <CheckboxChips
               key={system}
@@ -86,7 +81,7 @@ export function TaskChipsField({
               {...selectionProps}
             />
           ))}
-          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+          <Button label="Done" onPress={closeSheet} />
         </ModalSheet>
       )}
     </>

@@ -5,16 +5,15 @@ import { Card } from '@/components/common/Card';
 import { Hint } from '@/components/common/Hint';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { createOptions } from '@/components/input/options';
+import { createOptions, DISTANCE_UNIT_OPTIONS } from '@/components/input/options';
 import { SelectRow } from '@/components/input/Select';
 import { listCurrencyOptions } from '@/domain/settings/currencies';
 import { HEMISPHERE_LABELS } from '@/domain/settings/settings';
-import { DISTANCE_UNIT_LABELS, PRESSURE_UNIT_LABELS } from '@/domain/units';
+import { PRESSURE_UNIT_LABELS } from '@/domain/units';
 import { useGarage } from '@/hooks/useGarage';
 import { useAdapters } from '@/hooks/useServices';
 import { useSettingsUpdate } from '@/hooks/useSettingsUpdate';
 
-const DISTANCE_OPTIONS = createOptions(DISTANCE_UNIT_LABELS);
 const PRESSURE_OPTIONS = createOptions(PRESSURE_UNIT_LABELS);
 
 export function RegionSection(): ReactNode {
@@ -32,7 +31,7 @@ export function RegionSection(): ReactNode {
         <SelectRow
           icon="map-marker-distance"
           label="Distance"
-          options={DISTANCE_OPTIONS}
+          options={DISTANCE_UNIT_OPTIONS}
           value={settings.distanceUnit}
           onChange={(distanceUnit) => saveSettings({ distanceUnit })}
         />

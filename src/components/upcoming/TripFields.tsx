@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { CardContent } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { CheckboxChipsField, DateField, NumberField } from '@/components/form/fields';
+import { createRigOptions } from '@/components/input/options';
 import { useGarage } from '@/hooks/useGarage';
 import { useToday } from '@/hooks/useToday';
 import type { TripFormControl } from './useTripForm';
@@ -38,7 +39,7 @@ export function TripFields({ control }: TripFieldsProps): ReactNode {
           name="rigIds"
           label="Rigs on this trip"
           isLabelHidden
-          options={rigs.map((rig) => ({ value: rig.id, label: rig.name }))}
+          options={createRigOptions(rigs)}
         />
       )}
     </CardContent>
