@@ -178,6 +178,7 @@ it('logs a finished run as a service with a due season task', async () => {
 
   await pressButton('Finish');
   await app.answerDialog('Log service');
+  expect(screen.getByText(/^Tasks stay due unless/)).toBeOnTheScreen();
   await pressElement('checkbox', /^Drain lines/);
   await pressButton(/^Save/);
 

@@ -55,7 +55,7 @@ export function ServiceFormScreen({
       title={entry ? 'Edit service' : `Log service · ${rig.name}`}
       form={form}
       onSave={saveService}
-      summary={<ServiceSummary form={form} />}
+      summary={<ServiceSummary form={form} suggestedTaskIds={params?.suggestedTaskIds} />}
     >
       {draft && (
         <Banner icon="history" message={joinParts([RECOVERY_MESSAGE, draft.errorMessage], ' ')} />

@@ -10,13 +10,17 @@ import { useTaskPreviews } from './useTaskPreviews';
 
 interface ServiceSummaryProps {
   form: ServiceForm;
+  suggestedTaskIds?: readonly string[];
 }
 
 /** The footer's line. Several tasks would crowd out the fields, so `TaskSummaryList` shows those. */
-export function ServiceSummary({ form }: ServiceSummaryProps): ReactNode {
+export function ServiceSummary({ form, suggestedTaskIds = [] }: ServiceSummaryProps): ReactNode {
   const previews = useTaskPreviews(form);
   const [firstPreview] = previews;
-  if (!firstPreview) return null;
+  if (!firstPreview) {
+    if (suggestedTaskIds.length === 0) return null;
+    return <Hint align="center">Tasks stay due unless you pick them under “Tasks done”</Hint>;
+  }
   return (
     <Hint align="center">
       {previews.length === 1
@@ -26,7 +30,7 @@ export function ServiceSummary({ form }: ServiceSummaryProps): ReactNode {
   );
 }
 
-export function TaskSummaryList({ form }: ServiceSummaryProps): ReactNode {
+export function TaskSummaryList({ form }: Pick<ServiceSummaryProps, 'form'>): ReactNode {
   const previews = useTaskPreviews(form);
   if (previews.length < 2) return null;
   return (
