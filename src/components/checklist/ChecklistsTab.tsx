@@ -3,7 +3,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { GroupedList, type ListSection } from '@/components/common/GroupedList';
+import { GroupedList } from '@/components/common/GroupedList';
+import { areSectionsEmpty, type ListSection } from '@/components/common/listSections';
 import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
 import type { ChecklistRun } from '@/domain/checklist/checklist';
 import { getChecklistOverview, type TemplateSummary } from '@/domain/checklist/checklistOverview';
@@ -33,7 +34,7 @@ export function ChecklistsTab(): ReactNode {
       { title: 'Past runs', items: overview.finishedRuns },
     ];
   }, [garage, rigId]);
-  const isEmpty = sections.every((section) => section.items.length === 0);
+  const isEmpty = areSectionsEmpty(sections);
 
   const copyButton = garage.rigs.length > 1 && (
     <Button

@@ -3,13 +3,8 @@ import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { ListSection } from './listSections';
 import { Section } from './Section';
-
-export interface ListSection<Item> {
-  /** Unique within the list. */
-  title: string;
-  items: readonly Item[];
-}
 
 interface GroupedListProps<Item> {
   /** An empty section is omitted. */

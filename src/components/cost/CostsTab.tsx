@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { Card, CardContent } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Hint } from '@/components/common/Hint';
 import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { LogServiceButton } from '@/components/service/LogServiceButton';
 import { listSystemBars } from '@/domain/cost/costBreakdown';
 import type { RigSystem } from '@/domain/rig/rigSystem';
 import { listRigEntries } from '@/domain/service/serviceLog';
-import { openServiceForm } from '@/hooks/navigation';
 import { useGarage } from '@/hooks/useGarage';
 import { useTabRig } from '@/hooks/useTabRig';
 import { CostSummaryCard } from './CostSummaryCard';
@@ -38,11 +37,7 @@ export function CostsTab(): ReactNode {
           />
         </ScreenScrollView>
         <ScreenFooter>
-          <Button
-            label="Log service"
-            icon="wrench-outline"
-            onPress={() => openServiceForm(rigId)}
-          />
+          <LogServiceButton rigId={rigId} />
         </ScreenFooter>
       </>
     );

@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
+import { createYearSections, getRecordKey } from '@/components/common/listSections';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import type { MeterReading } from '@/domain/meter/meterReading';
@@ -16,18 +17,10 @@ interface ReadingsScreenProps {
   rig: Rig;
 }
 
-function getReadingId(reading: MeterReading): string {
-  return reading.id;
-}
-
 export function ReadingsScreen({ rig }: ReadingsScreenProps): ReactNode {
   const { meterReadings } = useGarage('meterReadings');
   const sections = useMemo(
-    () =>
-      [...groupReadingsByYear(meterReadings, rig)].map(([year, items]) => ({
-        title: String(year),
-        items,
-      })),
+    () => createYearSections(groupReadingsByYear(meterReadings, rig)),
     [meterReadings, rig],
   );
   const renderRow = useCallback(
@@ -39,7 +32,7 @@ export function ReadingsScreen({ rig }: ReadingsScreenProps): ReactNode {
     <Screen>
       <ScreenHeader title={`Readings · ${rig.name}`} />
       {sections.length > 0 ? (
-        <GroupedList sections={sections} getKey={getReadingId} renderRow={renderRow} />
+        <GroupedList sections={sections} getKey={getRecordKey} renderRow={renderRow} />
       ) : (
         <ScreenScrollView>
           <EmptyState

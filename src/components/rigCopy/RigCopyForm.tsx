@@ -2,7 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { GroupedList, type ListSection } from '@/components/common/GroupedList';
+import { GroupedList } from '@/components/common/GroupedList';
+import type { ListSection } from '@/components/common/listSections';
 import { FormFooter } from '@/components/form/FormFooter';
 import { createRigOptions } from '@/components/input/options';
 import { SelectBox } from '@/components/input/Select';

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
+import { getRecordKey } from '@/components/common/listSections';
 import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { LogToolbar } from './LogToolbar';
@@ -14,10 +15,6 @@ interface LogListProps {
   rig: Rig;
 }
 
-function getEntryId(entry: ServiceEntry): string {
-  return entry.id;
-}
-
 export function LogList({ log, rig }: LogListProps): ReactNode {
   const renderRow = useCallback(
     (entry: ServiceEntry) => <ServiceRow entry={entry} rig={rig} isYearHidden />,
@@ -27,7 +24,7 @@ export function LogList({ log, rig }: LogListProps): ReactNode {
   return (
     <GroupedList
       sections={log.sections}
-      getKey={getEntryId}
+      getKey={getRecordKey}
       renderRow={renderRow}
       header={<LogToolbar log={log} rigId={rig.id} />}
       footer={

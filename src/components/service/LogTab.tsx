@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
-import { openServiceForm } from '@/hooks/navigation';
 import { useTabRig } from '@/hooks/useTabRig';
 import { LogList } from './LogList';
+import { LogServiceButton } from './LogServiceButton';
 import { openCsvScreen } from './serviceNavigation';
 import { useServiceLog } from './useServiceLog';
 
@@ -34,7 +34,7 @@ export function LogTab(): ReactNode {
         </ScreenScrollView>
       )}
       <ScreenFooter>
-        <Button label="Log service" icon="wrench-outline" onPress={() => openServiceForm(rig.id)} />
+        <LogServiceButton rigId={rig.id} />
       </ScreenFooter>
     </>
   );

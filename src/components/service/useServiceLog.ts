@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import type { ListSection } from '@/components/common/GroupedList';
+import { createYearSections, type ListSection } from '@/components/common/listSections';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import {
   filterEntries,
@@ -47,8 +47,7 @@ export function useServiceLog(rigId: string): ServiceLog {
   );
   const sections = useMemo(() => {
     const matches = searchIndex ? searchEntries(searchIndex, query) : entries;
-    const groups = groupEntriesByYear(filterEntries(matches, { system, year }));
-    return [...groups].map(([groupYear, items]) => ({ title: String(groupYear), items }));
+    return createYearSections(groupEntriesByYear(filterEntries(matches, { system, year })));
   }, [entries, searchIndex, query, system, year]);
 
   function applyFilter(nextFilter: LogFilter, nextQuery: string): void {

@@ -6,25 +6,22 @@ import { Card, CardContent } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { GroupedList } from '@/components/common/GroupedList';
 import { Hint } from '@/components/common/Hint';
+import { getRecordKey } from '@/components/common/listSections';
 import { Screen, ScreenFooter } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
 import { ReminderBanner } from '@/components/reminder/ReminderBanner';
+import { LogServiceButton } from '@/components/service/LogServiceButton';
 import { ServiceRow } from '@/components/service/ServiceRow';
 import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { listTaskEntries } from '@/domain/service/serviceLog';
 import type { Task } from '@/domain/task/task';
-import { openServiceForm } from '@/hooks/navigation';
 import { useGarage } from '@/hooks/useGarage';
 import { TaskActionButtons } from './TaskActionButtons';
 import { TaskSummary } from './TaskSummary';
 
 const HISTORY_TITLE = 'Past services';
-
-function getEntryId(entry: ServiceEntry): string {
-  return entry.id;
-}
 
 function EmptyHistory(): ReactNode {
   return (
@@ -60,7 +57,7 @@ export function TaskDetailScreen({ task, rig }: TaskDetailScreenProps): ReactNod
       <ScreenHeader title={task.title} />
       <GroupedList
         sections={sections}
-        getKey={getEntryId}
+        getKey={getRecordKey}
         renderRow={renderRow}
         header={
           <>
@@ -79,13 +76,7 @@ export function TaskDetailScreen({ task, rig }: TaskDetailScreenProps): ReactNod
             variant="secondary"
             onPress={() => router.navigate(`/tasks/${task.id}/edit`)}
           />
-          {!task.archived && (
-            <Button
-              label="Log service"
-              icon="wrench-outline"
-              onPress={() => openServiceForm(rig.id, [task.id])}
-            />
-          )}
+          {!task.archived && <LogServiceButton rigId={rig.id} taskIds={[task.id]} />}
         </Columns>
       </ScreenFooter>
     </Screen>

@@ -1,7 +1,8 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { GroupedList, type ListSection } from '@/components/common/GroupedList';
+import { GroupedList } from '@/components/common/GroupedList';
+import { areSectionsEmpty, type ListSection } from '@/components/common/listSections';
 import type { Rig } from '@/domain/rig/rig';
 import type { Status } from '@/domain/task/cadenceStatus';
 import { describeIntervals } from '@/domain/task/intervalText';
@@ -47,7 +48,7 @@ interface TaskListProps {
 export function TaskList({ rig }: TaskListProps): ReactNode {
   const formatter = useFormatter();
   const sections = useTaskSections(rig);
-  const isEmpty = sections.every(({ items }) => items.length === 0);
+  const isEmpty = areSectionsEmpty(sections);
 
   const renderRow = useCallback(
     (item: TaskListItem) => {

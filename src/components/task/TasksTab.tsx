@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Columns } from '@/components/common/Columns';
 import { ScreenFooter } from '@/components/common/Screen';
-import { openServiceForm } from '@/hooks/navigation';
+import { LogServiceButton } from '@/components/service/LogServiceButton';
 import { useTabRig } from '@/hooks/useTabRig';
 import { TaskList } from './TaskList';
 import { openNewTaskForm } from './taskNavigation';
@@ -22,11 +22,7 @@ export function TasksTab(): ReactNode {
             variant="secondary"
             onPress={() => openNewTaskForm(rig.id)}
           />
-          <Button
-            label="Log service"
-            icon="wrench-outline"
-            onPress={() => openServiceForm(rig.id)}
-          />
+          <LogServiceButton rigId={rig.id} />
         </Columns>
       </ScreenFooter>
     </>

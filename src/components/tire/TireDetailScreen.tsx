@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { Button } from '@/components/common/Button';
 import { GroupedList } from '@/components/common/GroupedList';
 import { IconButton } from '@/components/common/IconButton';
+import { getRecordKey } from '@/components/common/listSections';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { listTireReadings } from '@/domain/tire/pressureHistory';
@@ -16,10 +17,6 @@ import { PressureChartSection } from './PressureChartSection';
 import { PressureReadingRow } from './PressureReadingRow';
 import { TireActions } from './TireActions';
 import { TireSummary } from './TireSummary';
-
-function getReadingId(reading: PressureReading): string {
-  return reading.id;
-}
 
 interface TireDetailScreenProps {
   tire: Tire;
@@ -55,7 +52,7 @@ export function TireDetailScreen({ tire }: TireDetailScreenProps): ReactNode {
       </ScreenHeader>
       <GroupedList
         sections={sections}
-        getKey={getReadingId}
+        getKey={getRecordKey}
         renderRow={renderRow}
         header={
           <>

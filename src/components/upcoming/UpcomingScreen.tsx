@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Card } from '@/components/common/Card';
 import { GroupedList } from '@/components/common/GroupedList';
 import { Hint } from '@/components/common/Hint';
+import { areSectionsEmpty } from '@/components/common/listSections';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SwitchRow } from '@/components/input/SwitchRow';
@@ -28,7 +29,7 @@ export function UpcomingScreen(): ReactNode {
   const { control, trip } = useTripForm();
   const plannedTrip = isPlanning ? trip : null;
   const sections = useUpcomingSections(plannedTrip);
-  const isEmpty = sections.every(({ items }) => items.length === 0);
+  const isEmpty = areSectionsEmpty(sections);
 
   return (
     <Screen>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { ListSection } from '@/components/common/GroupedList';
+import type { ListSection } from '@/components/common/listSections';
 import { listTaskStatuses, type TaskStatus } from '@/domain/task/taskStatus';
 import { groupUpcomingTasks } from '@/domain/task/upcomingGroups';
 import type { Trip } from '@/domain/trip/trip';
