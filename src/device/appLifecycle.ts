@@ -1,6 +1,6 @@
-export type LifecycleEvent = 'foreground' | 'background';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
-export type Unsubscribe = () => void;
+export type LifecycleEvent = 'foreground' | 'background';
 
 export interface AppLifecycle {
   addListener(event: LifecycleEvent, listener: () => void): Unsubscribe;

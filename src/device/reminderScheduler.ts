@@ -1,5 +1,5 @@
 import type { Reminder, ReminderTarget } from '@/domain/reminder/reminder';
-import type { Unsubscribe } from './appLifecycle';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 

@@ -1,7 +1,7 @@
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import { logError } from '@/utils/errors';
 import { createFormatter, type Formatter } from '@/utils/formatter';
+import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions';
 import { type BackupStatusStore, createBackupStatusStore } from './backup/backupStatusStore';
 import { createGarageStore, type GarageStore } from './garageStore';
 import { deleteRemovedPhotos } from './photos/photoCleanup';
@@ -43,5 +43,5 @@ export function startAppServices(services: AppServices): Unsubscribe {
   void garageStore.loadGarage();
   deleteOrphanedPhotos(adapters, garageStore).catch(logError);
   deleteTemporaryFiles(adapters.files).catch(logError);
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import type { Backup } from '@/domain/backup/backup';
 import { createEmptyGarage, type Garage, type GarageChange } from '@/domain/garage';
 import { createDefaultSettings } from '@/domain/settings/settings';
 import { validateChange } from '@/domain/validateChange';
+import type { Unsubscribe } from '@/utils/subscriptions';
 import { hasSnapshot, readSnapshot } from './recovery/snapshotFile';
 import { createGarageStorage } from './storage/garageStorage';
 

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import {
   addCalendarDays,
@@ -8,6 +7,7 @@ import {
   toCalendarDate,
   toLocalDate,
 } from '@/utils/calendarDate';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
 export interface TodayStore {
   state: StoreApi<CalendarDate>;

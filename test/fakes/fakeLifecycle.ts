@@ -1,4 +1,5 @@
-import type { AppLifecycle, LifecycleEvent, Unsubscribe } from '@/device/appLifecycle';
+import type { AppLifecycle, LifecycleEvent } from '@/device/appLifecycle';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
 export class FakeLifecycle implements AppLifecycle {
   private readonly listeners = {

@@ -1,7 +1,7 @@
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { Clock } from '@/device/deviceAdapters';
 import type { NotificationPermission, ReminderScheduler } from '@/device/reminderScheduler';
 import { getNotificationId, type Reminder, type ReminderTarget } from '@/domain/reminder/reminder';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
 const IOS_MAX_PENDING_COUNT = 64;
 

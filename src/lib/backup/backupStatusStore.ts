@@ -2,13 +2,13 @@ import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import { calendarDateSchema } from '@/domain/fieldSchemas';
 import type { GarageStore } from '@/lib/garageStore';
 import { createStoredValue } from '@/lib/storage/storedValue';
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/utils/calendarDate';
 import { logError } from '@/utils/errors';
+import type { Unsubscribe } from '@/utils/subscriptions';
 
 const PROMPT_DELAY_DAYS = 30;
 const POSTPONEMENT_DAYS = 7;

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import { COLLECTION_NAMES } from '@/domain/garage';
 import type { Commit, GarageStore } from '@/lib/garageStore';
 import { logError } from '@/utils/errors';
+import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions';
 import { hasSnapshot, writeSnapshot } from './snapshotFile';
 
 function hasDeletion({ previous, next }: Commit): boolean {
@@ -43,14 +43,13 @@ export function startSnapshotUpdates(
     mutex.runExclusive(updateSnapshot).catch(logError);
   }
 
-  const removeLifecycleListener = lifecycle.addListener('background', queueUpdate);
-  const removeCommitListener = garageStore.addCommitListener((commit) => {
+  function handleCommit(commit: Commit): void {
     hasChanges = true;
     if (commit.origin === 'import' || hasDeletion(commit)) queueUpdate();
-  });
+  }
 
-  return () => {
-    removeLifecycleListener();
-    removeCommitListener();
-  };
+  return combineSubscriptions([
+    lifecycle.addListener('background', queueUpdate),
+    garageStore.addCommitListener(handleCommit),
+  ]);
 }

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '@/device/appLifecycle';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import type { NotificationPermission } from '@/device/reminderScheduler';
 import type { Garage } from '@/domain/garage';
@@ -11,6 +10,7 @@ import type { CommitOrigin, GarageStore } from '@/lib/garageStore';
 import { createStoredValue } from '@/lib/storage/storedValue';
 import { logError } from '@/utils/errors';
 import type { Formatter } from '@/utils/formatter';
+import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions';
 import { type ScheduledReminder, scheduledReminderSchema } from './scheduledReminder';
 import {
   cancelDeletedTaskReminders,
@@ -85,7 +85,7 @@ export function createReminderService(
   }
 
   function startSync(): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions([
       garageStore.state.subscribe((_, previousState) => {
         if (previousState.status !== 'loaded') enqueueSync();
       }),
@@ -93,8 +93,7 @@ export function createReminderService(
       lifecycle.addListener('foreground', enqueueSync),
       // A reminder that fired while the app was open needs its successor scheduled.
       lifecycle.addListener('background', enqueueSync),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   function requestPermission(): void {

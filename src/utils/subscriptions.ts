@@ -1,0 +1,5 @@
+export type Unsubscribe = () => void;
+
+export function combineSubscriptions(subscriptions: readonly Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
