@@ -4,7 +4,7 @@ import { UserFacingError } from '@/utils/errors';
 import { isDateCell } from './cells/dateCell';
 import { cleanCell } from './cells/textCell';
 import type { CsvRow } from './csvTable';
-import { findHeaderRole } from './headerRoles';
+import { findHeaderRole } from './headerRules';
 
 export const MAX_ROW_COUNT = 50_000;
 const MAX_COLUMN_COUNT = 200;

@@ -1,6 +1,7 @@
 import type { ColumnRole } from '../columnRole';
 import { type LayoutReader, type RowKind, type TableBlock, toTableRow } from '../csvTable';
-import { detectColumnRoles, findHeaderRole } from '../headerRoles';
+import { detectColumnRoles } from '../headerRoles';
+import { findHeaderRole } from '../headerRules';
 import { findDateHeaderIndex } from './headerRow';
 import { mergeBlocks } from './mergeBlocks';
 import { createSkippedBlock, filterSections, type Section, splitSections } from './sections';

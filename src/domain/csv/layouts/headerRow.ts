@@ -1,7 +1,7 @@
 import { isDateCell } from '../cells/dateCell';
 import { toKey } from '../cells/textCell';
 import { type CsvRow, getCell } from '../csvTable';
-import { findHeaderRole } from '../headerRoles';
+import { findHeaderRole } from '../headerRules';
 
 /** A header or a layout's signature must be within this many non-empty rows of the start. */
 export const MAX_PREAMBLE_ROW_COUNT = 50;
