@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { UserFacingError } from '@/utils/errors';
+import { findMaxIndex } from '@/utils/numbers';
 import { isDateCell } from './cells/dateCell';
 import { cleanCell } from './cells/textCell';
 import type { CsvRow } from './csvTable';
@@ -48,7 +49,7 @@ function detectDelimiter(text: string): string {
     });
     return score;
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  return DELIMITERS[findMaxIndex(scores)] ?? ',';
 }
 
 /** Returns the non-empty rows of `text`, with each cell as written. */

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/utils/calendarDate';
 import { UserFacingError } from '@/utils/errors';
+import { findMaxIndex } from '@/utils/numbers';
 import {
   DATE_ORDER_LABELS,
   DATE_ORDERS,
@@ -26,13 +27,13 @@ interface DateColumn {
 /** Returns the order that reads the most values, then each order that those values leave open. */
 function listPossibleOrders(allReadings: readonly DateReadings[]): DateOrder[] {
   const counts = DATE_ORDERS.map((order) => allReadings.filter((dates) => dates[order]).length);
-  const maxCount = Math.max(...counts);
-  const bestOrder = DATE_ORDERS[counts.indexOf(maxCount)] ?? 'monthFirst';
+  const bestIndex = findMaxIndex(counts);
+  const bestOrder = DATE_ORDERS[bestIndex] ?? 'monthFirst';
   const unreadValues = allReadings.filter((dates) => !dates[bestOrder]);
   const otherOrders = DATE_ORDERS.filter(
     (order, index) =>
       order !== bestOrder &&
-      (counts[index] === maxCount || unreadValues.some((dates) => dates[order])),
+      (counts[index] === counts[bestIndex] || unreadValues.some((dates) => dates[order])),
   );
   return [bestOrder, ...otherOrders];
 }

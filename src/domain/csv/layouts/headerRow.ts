@@ -1,3 +1,4 @@
+import { findMaxIndex } from '@/utils/numbers';
 import { isDateCell } from '../cells/dateCell';
 import { toKey } from '../cells/textCell';
 import { type CsvRow, getCell } from '../csvTable';
@@ -27,10 +28,6 @@ function isDateHeaderRow(row: CsvRow): boolean {
   return countValues(row) > 1 && !row.cells.some(isDateCell) && findDateHeaderIndex(row.cells) >= 0;
 }
 
-function findBestIndex(scores: readonly number[]): number {
-  return scores.indexOf(Math.max(...scores));
-}
-
 /** Returns the index of the first header row, or -1 if `allRows` have no header. */
 export function findHeaderRowIndex(allRows: readonly CsvRow[]): number {
   const rows = allRows.slice(0, MAX_PREAMBLE_ROW_COUNT);
@@ -42,13 +39,13 @@ export function findHeaderRowIndex(allRows: readonly CsvRow[]): number {
       (row) => row.rowNumber > firstCandidate.rowNumber && isDateCell(getCell(row, dateIndex)),
     );
     const preamble = recordIndex < 0 ? rows : rows.slice(0, recordIndex);
-    return findBestIndex(preamble.map((row) => (isDateHeaderRow(row) ? countHeaderRoles(row) : 0)));
+    return findMaxIndex(preamble.map((row) => (isDateHeaderRow(row) ? countHeaderRoles(row) : 0)));
   }
 
   const roleCounts = rows.map((row) =>
     row.cells.some((cell) => NUMERIC_CELL.test(cell)) ? 0 : countHeaderRoles(row),
   );
-  if (roleCounts.some((count) => count >= MIN_HEADER_ROLE_COUNT)) return findBestIndex(roleCounts);
+  if (roleCounts.some((count) => count >= MIN_HEADER_ROLE_COUNT)) return findMaxIndex(roleCounts);
 
   // A header in unknown words is the row above the first record.
   const recordIndex = rows.findIndex((row) => countValues(row) > 1 && row.cells.some(isDateCell));
