@@ -27,7 +27,7 @@ export interface CsvTable extends TableBlock {
   layoutName: string;
   /** Stated outside the headers and cells. */
   distanceUnit?: DistanceUnit;
-  /** Applies if no value settles the order. */
+  /** Applies if no value determines the order. */
   dateOrder?: DateOrder;
   /** Keeps an empty description empty instead of deriving one. */
   isVerbatim?: boolean;

@@ -11,7 +11,7 @@ export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
 };
 
 /** The date that a cell means in each order; `null` where that date does not exist. */
-export type DateReadings = Record<DateOrder, CalendarDate | null>;
+export type DateCandidates = Record<DateOrder, CalendarDate | null>;
 
 const MAX_DATE_LENGTH = 60;
 const MIN_YEAR = 1900;
@@ -70,12 +70,12 @@ function convertSerialDate(dayCount: number): CalendarDate {
   return new Date(Date.UTC(1899, 11, 30 + dayCount)).toISOString().slice(0, 10);
 }
 
-function createFixedReadings(date: CalendarDate | null): DateReadings {
+function createUniformCandidates(date: CalendarDate | null): DateCandidates {
   return { monthFirst: date, dayFirst: date, yearFirst: date };
 }
 
 /** Returns `null` if `cell` does not have the form of a date. A time and its zone are ignored. */
-export function parseDateCell(cell: string): DateReadings | null {
+export function parseDateCell(cell: string): DateCandidates | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
   const text = foldText(cell)
     .trim()
@@ -86,16 +86,16 @@ export function parseDateCell(cell: string): DateReadings | null {
   const match = THREE_PARTS.exec(text) ?? COMPACT_DATE.exec(text);
   if (!match) {
     const serialMatch = SERIAL_DATE.exec(text);
-    return serialMatch && createFixedReadings(convertSerialDate(Number(serialMatch[1])));
+    return serialMatch && createUniformCandidates(convertSerialDate(Number(serialMatch[1])));
   }
 
   const [, first = '', second = '', third = ''] = match;
   const leadingMonth = MONTH_NUMBERS.get(first);
   const middleMonth = MONTH_NUMBERS.get(second);
-  if (leadingMonth) return createFixedReadings(buildDate(third, leadingMonth, second));
+  if (leadingMonth) return createUniformCandidates(buildDate(third, leadingMonth, second));
   if (/^\d{4}$/.test(first))
-    return createFixedReadings(buildDate(first, middleMonth ?? second, third));
-  if (middleMonth) return createFixedReadings(buildDate(third, middleMonth, first));
+    return createUniformCandidates(buildDate(first, middleMonth ?? second, third));
+  if (middleMonth) return createUniformCandidates(buildDate(third, middleMonth, first));
   if (/\D/.test(first + second)) return null;
   return {
     monthFirst: buildDate(third, first, second),

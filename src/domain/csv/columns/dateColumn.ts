@@ -4,14 +4,14 @@ import { findMaxIndex } from '@/utils/numbers';
 import {
   DATE_ORDER_LABELS,
   DATE_ORDERS,
+  type DateCandidates,
   type DateOrder,
-  type DateReadings,
   parseDateCell,
 } from '../cells/dateCell';
 import { quoteCell } from '../cells/textCell';
 import { type CsvRow, type CsvTable, getCell } from '../csvTable';
 
-/** A cell whose date depends on an order that no value in its column settles. */
+/** A cell whose date depends on an order that no value in its column determines. */
 export interface DateQuestion {
   rowNumber: number;
   cell: string;
@@ -24,27 +24,27 @@ interface DateColumn {
   readDate: (row: CsvRow) => CalendarDate;
 }
 
-/** Returns the order that reads the most values, then each order that those values leave open. */
-function listPossibleOrders(allReadings: readonly DateReadings[]): DateOrder[] {
-  const counts = DATE_ORDERS.map((order) => allReadings.filter((dates) => dates[order]).length);
+/** Returns the order that parses the most cells, then each order that is not ruled out. */
+function listPossibleOrders(allCandidates: readonly DateCandidates[]): DateOrder[] {
+  const counts = DATE_ORDERS.map((order) => allCandidates.filter((dates) => dates[order]).length);
   const bestIndex = findMaxIndex(counts);
   const bestOrder = DATE_ORDERS[bestIndex] ?? 'monthFirst';
-  const unreadValues = allReadings.filter((dates) => !dates[bestOrder]);
+  const unparsedCandidates = allCandidates.filter((dates) => !dates[bestOrder]);
   const otherOrders = DATE_ORDERS.filter(
     (order, index) =>
       order !== bestOrder &&
-      (counts[index] === counts[bestIndex] || unreadValues.some((dates) => dates[order])),
+      (counts[index] === counts[bestIndex] || unparsedCandidates.some((dates) => dates[order])),
   );
   return [bestOrder, ...otherOrders];
 }
 
 function findQuestion(
-  readingsByRow: ReadonlyMap<CsvRow, DateReadings>,
+  candidatesByRow: ReadonlyMap<CsvRow, DateCandidates>,
   orders: readonly DateOrder[],
   columnIndex: number,
 ): DateQuestion | null {
   if (orders.length === 1) return null;
-  for (const [row, dates] of readingsByRow) {
+  for (const [row, dates] of candidatesByRow) {
     if (dates.monthFirst === dates.dayFirst && dates.dayFirst === dates.yearFirst) continue;
     const answers = orders.flatMap((order) => (dates[order] ? { order, date: dates[order] } : []));
     if (answers.some(({ date }) => date !== answers[0]?.date)) {
@@ -56,7 +56,7 @@ function findQuestion(
 
 function describeInvalidDate(
   cell: string,
-  dates: DateReadings | undefined,
+  dates: DateCandidates | undefined,
   order: DateOrder,
 ): string {
   if (cell === '') return 'The date is missing.';
@@ -73,22 +73,23 @@ export function createDateColumn(
   today: CalendarDate,
 ): DateColumn {
   const columnIndex = table.columnRoles.indexOf('date');
-  const readingsByRow = new Map<CsvRow, DateReadings>();
+  const candidatesByRow = new Map<CsvRow, DateCandidates>();
   for (const row of table.rows) {
     const dates = parseDateCell(getCell(row, columnIndex));
-    if (dates) readingsByRow.set(row, dates);
+    if (dates) candidatesByRow.set(row, dates);
   }
 
-  const possibleOrders = listPossibleOrders([...readingsByRow.values()]);
+  const possibleOrders = listPossibleOrders([...candidatesByRow.values()]);
   const layoutOrder = possibleOrders.find((order) => order === table.dateOrder);
-  const question = layoutOrder ? null : findQuestion(readingsByRow, possibleOrders, columnIndex);
-  const order = (question && selectedOrder) ?? layoutOrder ?? possibleOrders[0] ?? 'monthFirst';
+  const question = layoutOrder ? null : findQuestion(candidatesByRow, possibleOrders, columnIndex);
+  const detectedOrder = layoutOrder ?? possibleOrders[0] ?? 'monthFirst';
+  const order = question && selectedOrder ? selectedOrder : detectedOrder;
 
   return {
     question,
     readDate(row) {
       const cell = getCell(row, columnIndex);
-      const dates = readingsByRow.get(row);
+      const dates = candidatesByRow.get(row);
       const date = dates?.[order];
       if (!date) throw new UserFacingError(describeInvalidDate(cell, dates, order));
       if (date > today) throw new UserFacingError(`The date ${quoteCell(cell)} is in the future.`);

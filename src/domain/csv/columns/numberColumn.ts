@@ -23,7 +23,7 @@ export function createNumberReader(
   for (const row of table.rows) numbersByRow.set(row, parseNumberCell(getCell(row, columnIndex)));
   const decimalMark = detectDecimalMark(numbersByRow.values());
 
-  function findProblem(number: NumberCell | null): string | null {
+  function findErrorCause(number: NumberCell | null): string | null {
     if (!number || (number.affix !== '' && !isValidAffix(number.affix))) return 'isn’t a number';
     if (number.value < 0) return 'is negative';
     if (number.value > maxValue) return 'is too large';
@@ -38,8 +38,8 @@ export function createNumberReader(
     const cell = getCell(row, columnIndex);
     if (cell.trim() === '') return null;
     const number = numbersByRow.get(row) ?? null;
-    const problem = findProblem(number);
-    if (problem) throw new UserFacingError(`The ${valueName} ${quoteCell(cell)} ${problem}.`);
+    const cause = findErrorCause(number);
+    if (cause) throw new UserFacingError(`The ${valueName} ${quoteCell(cell)} ${cause}.`);
     return number;
   };
 }
