@@ -7,9 +7,9 @@ import { createCurrentReading, saveReading } from '@/domain/meter/readingChanges
 import type { Rig } from '@/domain/rig/rig';
 import { saveRig, selectChangedMeters } from '@/domain/rig/rigChanges';
 import {
-  createBlankRigValues,
+  createNewRigFormValues,
   createRigFormSchema,
-  createRigValues,
+  createRigFormValues,
   type RigFormValues,
   type RigInput,
 } from '@/domain/rig/rigForm';
@@ -42,8 +42,8 @@ export function useRigForm(savedRig: Rig | undefined): RigForm {
     // An unedited meter field follows a unit conversion or a correction in the list of readings.
     values:
       savedRig && currentMeters
-        ? createRigValues(savedRig, currentMeters, formatter)
-        : createBlankRigValues(settings.distanceUnit),
+        ? createRigFormValues(savedRig, currentMeters, formatter)
+        : createNewRigFormValues(settings.distanceUnit),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
 

@@ -4,7 +4,7 @@ import type { Rig } from '@/domain/rig/rig';
 import { listInstalledTires } from '@/domain/tire/rigTires';
 import type { Tire } from '@/domain/tire/tire';
 import { addTire, createTire } from '@/domain/tire/tireChanges';
-import { getNewTireFormValues, type TireInput } from '@/domain/tire/tireForm';
+import { createNewTireFormValues, type TireInput } from '@/domain/tire/tireForm';
 import { suggestPositions } from '@/domain/tire/tirePositions';
 import type { SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange, useGarage, useTextContext } from '@/hooks/useGarage';
@@ -37,7 +37,7 @@ export function AddTireScreen({ rig }: AddTireScreenProps): ReactNode {
       key={previousTire?.id}
       title="Add tire"
       rig={rig}
-      defaultValues={getNewTireFormValues(position, previousTire, textContext)}
+      defaultValues={createNewTireFormValues(position, previousTire, textContext)}
       onSave={saveTire}
       secondarySave={{ label: 'Save and add another', onSave: (input) => saveTire(input, true) }}
     />

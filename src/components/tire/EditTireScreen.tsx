@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Rig } from '@/domain/rig/rig';
 import type { Tire } from '@/domain/tire/tire';
 import { updateTire } from '@/domain/tire/tireChanges';
-import { getTireFormValues, type TireInput } from '@/domain/tire/tireForm';
+import { createTireFormValues, type TireInput } from '@/domain/tire/tireForm';
 import type { SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange, useTextContext } from '@/hooks/useGarage';
 import { TireForm } from './TireForm';
@@ -27,7 +27,7 @@ export function EditTireScreen({ tire, rig }: EditTireScreenProps): ReactNode {
       title="Edit tire"
       rig={rig}
       sourceTire={tire}
-      defaultValues={getTireFormValues(tire, textContext)}
+      defaultValues={createTireFormValues(tire, textContext)}
       onSave={saveTire}
     />
   );

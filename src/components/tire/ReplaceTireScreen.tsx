@@ -5,7 +5,7 @@ import { Hint } from '@/components/common/Hint';
 import type { Rig } from '@/domain/rig/rig';
 import type { Tire } from '@/domain/tire/tire';
 import { createTire, replaceTire } from '@/domain/tire/tireChanges';
-import { getNewTireFormValues, type TireInput } from '@/domain/tire/tireForm';
+import { createNewTireFormValues, type TireInput } from '@/domain/tire/tireForm';
 import type { SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange, useTextContext } from '@/hooks/useGarage';
 import { useAdapters } from '@/hooks/useServices';
@@ -34,7 +34,7 @@ export function ReplaceTireScreen({ oldTire, rig }: ReplaceTireScreenProps): Rea
       title="Replace tire"
       rig={rig}
       sourceTire={oldTire}
-      defaultValues={getNewTireFormValues(oldTire.position, oldTire, textContext)}
+      defaultValues={createNewTireFormValues(oldTire.position, oldTire, textContext)}
       summary={<Hint align="center">The old tire stays under Removed.</Hint>}
       onSave={saveReplacement}
     />

@@ -1,9 +1,9 @@
 import { TODAY } from '@test/builders';
 import { US_LOCALE } from '@test/locales';
-import { createBlankRigValues, createRigFormSchema, type RigFormValues } from './rigForm';
+import { createNewRigFormValues, createRigFormSchema, type RigFormValues } from './rigForm';
 
 function parseForm(fields: Partial<RigFormValues>) {
-  const values = { ...createBlankRigValues('mi'), name: 'Big Blue', odometer: '0', ...fields };
+  const values = { ...createNewRigFormValues('mi'), name: 'Big Blue', odometer: '0', ...fields };
   return createRigFormSchema(US_LOCALE, TODAY).safeParse(values);
 }
 

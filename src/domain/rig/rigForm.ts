@@ -69,7 +69,7 @@ export function createRigFormSchema(
   );
 }
 
-export function createBlankRigValues(odoUnit: DistanceUnit): RigFormValues {
+export function createNewRigFormValues(odoUnit: DistanceUnit): RigFormValues {
   return {
     name: '',
     type: 'motorhome',
@@ -86,7 +86,7 @@ export function createBlankRigValues(odoUnit: DistanceUnit): RigFormValues {
   };
 }
 
-export function createRigValues(
+export function createRigFormValues(
   { id, createdAt, ...rig }: Rig,
   meters: RigMeters,
   formatter: Formatter,

@@ -1,14 +1,14 @@
 import { buildTextContext, buildTire, TODAY } from '@test/builders';
 import { US_LOCALE } from '@test/locales';
 import { createPressureCheckSchema, createPressureCorrectionSchema } from './pressureForms';
-import { createTireFormSchema, getTireFormValues, type TireFormContext } from './tireForm';
+import { createTireFormSchema, createTireFormValues, type TireFormContext } from './tireForm';
 
 const PSI_CONTEXT: TireFormContext = { separators: US_LOCALE, unit: 'psi', today: TODAY };
 const KPA_CONTEXT: TireFormContext = { ...PSI_CONTEXT, unit: 'kpa' };
 
 describe('tire form', () => {
   const tire = buildTire({ targetPsi: 80 });
-  const kpaValues = getTireFormValues(tire, buildTextContext({ pressureUnit: 'kpa' }));
+  const kpaValues = createTireFormValues(tire, buildTextContext({ pressureUnit: 'kpa' }));
 
   it('keeps the stored PSI if the kPa target is unchanged', () => {
     expect(createTireFormSchema(KPA_CONTEXT, tire).parse(kpaValues).targetPsi).toBe(80);
@@ -30,7 +30,7 @@ describe('tire form', () => {
     ['targetPressure', '800', 'That number is too large'],
     ['maxAgeYears', '0', 'Enter a number above 0'],
   ])('rejects %s "%s"', (fieldName, text, expectedMessage) => {
-    const values = { ...getTireFormValues(tire, buildTextContext()), [fieldName]: text };
+    const values = { ...createTireFormValues(tire, buildTextContext()), [fieldName]: text };
 
     expect(createTireFormSchema(PSI_CONTEXT).safeParse(values).error?.issues).toMatchObject([
       { path: [fieldName], message: expectedMessage },

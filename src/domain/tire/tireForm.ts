@@ -66,7 +66,7 @@ export function createTireFormSchema(
     }));
 }
 
-export function getTireFormValues(tire: Tire, context: TextContext): TireFormValues {
+export function createTireFormValues(tire: Tire, context: TextContext): TireFormValues {
   return {
     position: tire.position,
     dotCode: tire.dotCode,
@@ -78,13 +78,13 @@ export function getTireFormValues(tire: Tire, context: TextContext): TireFormVal
 }
 
 /** Copies the brand, size, target and age limit of `similarTire`. Each tire has its own DOT code. */
-export function getNewTireFormValues(
+export function createNewTireFormValues(
   position: string,
   similarTire: Tire | null,
   context: TextContext,
 ): TireFormValues {
   const sharedValues = similarTire
-    ? getTireFormValues(similarTire, context)
+    ? createTireFormValues(similarTire, context)
     : { brand: '', size: '', targetPressure: '', maxAgeYears: '' };
   return { ...sharedValues, position, dotCode: '' };
 }
