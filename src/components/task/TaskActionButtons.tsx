@@ -6,7 +6,7 @@ import { DeleteButton } from '@/components/common/DeleteButton';
 import type { Rig } from '@/domain/rig/rig';
 import { hasSeasonCadence, type Task } from '@/domain/task/task';
 import { deleteTask } from '@/domain/task/taskChanges';
-import { describeDeletion } from '@/domain/task/taskDetailText';
+import { describeTaskDeletion } from '@/domain/task/taskDetailText';
 import { useTaskActions } from './useTaskActions';
 
 interface TaskActionButtonsProps {
@@ -38,7 +38,7 @@ export function TaskActionButtons({ task, rig, serviceCount }: TaskActionButtons
         <DeleteButton
           label="Delete"
           dialogTitle={`Delete “${task.title}”?`}
-          getDialogMessage={() => describeDeletion(serviceCount)}
+          getDialogMessage={() => describeTaskDeletion(serviceCount)}
           change={(garage) => deleteTask(garage, task.id)}
           successMessage="Task deleted"
         />

@@ -1,7 +1,7 @@
 import type { Rig } from '@/domain/rig/rig';
 import type { Task } from '@/domain/task/task';
 import { setTaskArchived, skipSeason } from '@/domain/task/taskChanges';
-import { describeSkip } from '@/domain/task/taskDetailText';
+import { describeSeasonSkip } from '@/domain/task/taskDetailText';
 import { useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { useConfirmedCommit } from '@/hooks/useConfirmedCommit';
 import { useTextContext } from '@/hooks/useGarage';
@@ -27,7 +27,7 @@ export function useTaskActions(task: Task, rig: Rig): TaskActions {
     async confirmSkip() {
       await confirmAndCommit({
         title: 'Skip this season?',
-        message: describeSkip(task, rig, today, textContext),
+        message: describeSeasonSkip(task, rig, today, textContext),
         confirmLabel: 'Skip',
         change: (garage) => skipSeason(garage, task.id, today),
         successMessage: 'Season skipped',

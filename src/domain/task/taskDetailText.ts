@@ -23,7 +23,7 @@ export function describeBaseline(task: Task, rig: Rig, context: TextContext): st
 }
 
 /** Says how a skip on `today` moves the season cadence of `task`. */
-export function describeSkip(
+export function describeSeasonSkip(
   task: Task,
   rig: Rig,
   today: CalendarDate,
@@ -37,7 +37,7 @@ export function describeSkip(
   return `Its season due date moves from ${dueDateText} to ${nextDateText}. No service is logged.`;
 }
 
-export function describeDeletion(serviceCount: number): string {
+export function describeTaskDeletion(serviceCount: number): string {
   return joinParts(
     [
       'This removes the task and its reminders, and can’t be undone.',
