@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
-import { ExportFooter } from './ExportFooter';
+import { BackupExportFooter } from './BackupExportFooter';
 import { RecordCountTable } from './RecordCountTable';
 import { useBackupStatus } from './useBackupStatus';
 import { useWholeGarage } from './useWholeGarage';
@@ -34,7 +34,7 @@ export function BackupScreen(): ReactNode {
           <RecordCountTable columns={[{ records: garage }]} />
         </Section>
       </ScreenScrollView>
-      <ExportFooter contents={{ scope: 'garage', garage }} shareLabel="Export backup" />
+      <BackupExportFooter contents={{ scope: 'garage', garage }} shareLabel="Export backup" />
     </Screen>
   );
 }

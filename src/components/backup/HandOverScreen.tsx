@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/input/SwitchRow';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { exportRig } from '@/domain/backup/rigHandOver';
 import type { Rig } from '@/domain/rig/rig';
-import { ExportFooter } from './ExportFooter';
+import { BackupExportFooter } from './BackupExportFooter';
 import { RecordCountTable } from './RecordCountTable';
 import { useWholeGarage } from './useWholeGarage';
 
@@ -55,7 +55,10 @@ export function HandOverScreen({ rig }: HandOverScreenProps): ReactNode {
           <RecordCountTable columns={[{ records: rigGarage }]} />
         </Section>
       </ScreenScrollView>
-      <ExportFooter contents={{ scope: 'rig', garage: rigGarage }} shareLabel="Share with buyer" />
+      <BackupExportFooter
+        contents={{ scope: 'rig', garage: rigGarage }}
+        shareLabel="Share with buyer"
+      />
     </Screen>
   );
 }

@@ -16,8 +16,8 @@ import { listRigEntries } from '@/domain/service/serviceLog';
 import { openServiceForm } from '@/hooks/navigation';
 import { useGarage } from '@/hooks/useGarage';
 import { findById } from '@/utils/records';
+import { CsvExportFooter } from './CsvExportFooter';
 import { EntrySummary } from './EntrySummary';
-import { ExportFooter } from './ExportFooter';
 import { NoRigsScreen } from './NoRigsScreen';
 
 const TITLE = 'Export service log';
@@ -79,7 +79,7 @@ export function ExportScreen({ rigId }: ExportScreenProps): ReactNode {
           </EmptyState>
         )}
       </ScreenScrollView>
-      {entries.length > 0 && <ExportFooter rigs={rig ? [rig] : rigs} serviceEntries={entries} />}
+      {entries.length > 0 && <CsvExportFooter rigs={rig ? [rig] : rigs} serviceEntries={entries} />}
     </Screen>
   );
 }
