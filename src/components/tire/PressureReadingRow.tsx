@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { getPressureLevel } from '@/domain/tire/pressure';
 import { deletePressureReading } from '@/domain/tire/pressureChanges';
 import type { PressureReading } from '@/domain/tire/tire';
-import { describeDeficit, formatPressure, formatTemperature } from '@/domain/tire/tireText';
+import { describeDeficit, formatPressure, getTemperatureLabel } from '@/domain/tire/tireText';
 import { useConfirmedCommit } from '@/hooks/useConfirmedCommit';
 import { useTextContext } from '@/hooks/useGarage';
 import { toCalendarDate } from '@/utils/calendarDate';
@@ -20,7 +20,7 @@ interface PressureReadingRowProps {
 export function PressureReadingRow({ reading, targetPsi }: PressureReadingRowProps): ReactNode {
   const textContext = useTextContext();
   const confirmAndCommit = useConfirmedCommit();
-  const title = `${formatPressure(reading.psi, textContext)} ${formatTemperature(reading)}`;
+  const title = `${formatPressure(reading.psi, textContext)} ${getTemperatureLabel(reading)}`;
   const date = textContext.formatter.formatDate(toCalendarDate(reading.date));
   const deficit = describeDeficit(reading.psi, targetPsi, textContext);
   const color = PRESSURE_COLORS[getPressureLevel(reading.psi, targetPsi)];

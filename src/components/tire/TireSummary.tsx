@@ -14,9 +14,9 @@ import {
   describeRemoval,
   formatPressure,
   formatPressureValue,
-  formatTemperature,
   formatTireAge,
   getAgeUnit,
+  getTemperatureLabel,
 } from '@/domain/tire/tireText';
 import { PRESSURE_UNIT_LABELS } from '@/domain/units';
 import { useTextContext } from '@/hooks/useGarage';
@@ -62,7 +62,7 @@ function PressureFigure({ status }: TireSummaryProps): ReactNode {
   if (!reading) return <Figure label="Pressure" value="–" note={note} />;
   return (
     <Figure
-      label={`Last ${formatTemperature(reading)} pressure`}
+      label={`Last ${getTemperatureLabel(reading)} pressure`}
       value={formatPressureValue(reading.psi, textContext)}
       unit={PRESSURE_UNIT_LABELS[textContext.settings.pressureUnit]}
       note={note}

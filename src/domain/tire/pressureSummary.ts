@@ -6,7 +6,7 @@ import {
   describeDeficit,
   formatPressure,
   formatPressureValue,
-  formatTemperature,
+  getTemperatureLabel,
 } from './tireText';
 
 interface PressureSummary {
@@ -49,7 +49,7 @@ export function describeLastCheck(
 ): string {
   if (!latestReading) return 'No pressure logged yet';
   const date = formatter.formatShortDate(toCalendarDate(latestReading.date), today);
-  return `Last checked ${date}, ${formatTemperature(latestReading)}`;
+  return `Last checked ${date}, ${getTemperatureLabel(latestReading)}`;
 }
 
 /** Returns the status with the most recent reading, or any status if none has a reading. */

@@ -65,7 +65,7 @@ export function describeManufactureWeek({ mfgWeek, mfgYear }: ManufactureWeek): 
   return `Made in week ${mfgWeek} of ${mfgYear}`;
 }
 
-export function formatTemperature({ cold }: PressureReading): string {
+export function getTemperatureLabel({ cold }: PressureReading): string {
   return cold ? 'cold' : 'hot';
 }
 
