@@ -21,7 +21,7 @@ export interface SaveResult {
 /** Commits the validated values. Resolves to `null` if the user cancelled a confirmation. */
 export type SaveHandler<Output> = (values: Output) => Promise<SaveResult | null>;
 
-export interface FormSubmission<Output> {
+interface FormSubmission<Output> {
   submitForm: (onSave: SaveHandler<Output>) => void;
   isSaving: boolean;
   errorMessage: string | null;

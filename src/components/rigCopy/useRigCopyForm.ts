@@ -6,7 +6,6 @@ import { type CopyCandidate, listCopyCandidates } from '@/domain/rigCopy/copyCan
 import { copyToRig, getCopySelection } from '@/domain/rigCopy/copyToRig';
 import { describeSelection } from '@/domain/rigCopy/copyText';
 import type { SaveResult } from '@/hooks/useFormSubmission';
-import { useReminderSetup } from '@/hooks/useReminderSetup';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
@@ -28,9 +27,8 @@ interface RigCopyFormState {
 }
 
 export function useRigCopyForm(initialSourceRig: Rig, targetRig: Rig): RigCopyFormState {
-  const { adapters, garageStore } = useServices();
+  const { adapters, garageStore, reminders } = useServices();
   const today = useToday();
-  const setUpReminders = useReminderSetup();
   // A snapshot, so that saved copies do not appear as duplicates while the screen closes.
   const [initialGarage] = useState(garageStore.getGarage);
   const [sourceRig, setSourceRig] = useState(initialSourceRig);
@@ -67,7 +65,7 @@ export function useRigCopyForm(initialSourceRig: Rig, targetRig: Rig): RigCopyFo
   async function saveCopies(): Promise<SaveResult> {
     const options = { sourceRig, targetRig, today, createId: adapters.createId };
     await garageStore.commitChange((garage) => copyToRig(garage, selection, options));
-    if (selection.tasks.length > 0) setUpReminders();
+    if (selection.tasks.length > 0) reminders.requestPermission();
     return { message: `Copied ${selectionText}` };
   }
 

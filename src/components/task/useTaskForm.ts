@@ -15,8 +15,7 @@ import {
 import { useConfirmation } from '@/hooks/useConfirmation';
 import type { SaveHandler, SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange } from '@/hooks/useGarage';
-import { useReminderSetup } from '@/hooks/useReminderSetup';
-import { useAdapters, useFormatter } from '@/hooks/useServices';
+import { useAdapters, useServices } from '@/hooks/useServices';
 
 export type TaskForm = UseFormReturn<TaskFormValues, unknown, TaskInput>;
 
@@ -29,10 +28,9 @@ interface TaskFormState {
 export function useTaskForm(task: Task, statusContext: StatusContext): TaskFormState {
   const { seasonStartMonths, today } = statusContext;
   const { locale } = useAdapters();
-  const formatter = useFormatter();
+  const { formatter, reminders } = useServices();
   const requestConfirmation = useConfirmation();
   const commitChange = useCommitChange();
-  const setUpReminders = useReminderSetup();
 
   const schema = useMemo(
     () => createTaskFormSchema(locale, seasonStartMonths, today),
@@ -56,7 +54,7 @@ export function useTaskForm(task: Task, statusContext: StatusContext): TaskFormS
   async function saveInput(input: TaskInput): Promise<SaveResult | null> {
     if (!(await confirmBaseline(input))) return null;
     await commitChange((garage) => saveTask(garage, task, input));
-    setUpReminders();
+    reminders.requestPermission();
     return { message: 'Task saved' };
   }
 
