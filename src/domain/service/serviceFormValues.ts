@@ -15,7 +15,7 @@ import { listLinkedTasks, listReceipts } from './serviceRecords';
 import { suggestSystem } from './serviceSuggestions';
 
 /** A reading of this age or older is offered instead of prefilled. */
-const STALE_READING_DAY_COUNT = 7;
+const PREFILL_AGE_LIMIT_DAYS = 7;
 
 /** The form's values as typed, which is also what a stored draft holds. */
 export const serviceFormValuesSchema = serviceEntrySchema.omit({ costCents: true }).extend({
@@ -51,7 +51,7 @@ function getRecentValue(
   today: CalendarDate,
 ): number | null {
   const ageDays = countDaysBetween(getMeterDate(readings, rig, meterKind), today);
-  const isPrefilled = getMeterKinds(rig).includes(meterKind) && ageDays < STALE_READING_DAY_COUNT;
+  const isPrefilled = getMeterKinds(rig).includes(meterKind) && ageDays < PREFILL_AGE_LIMIT_DAYS;
   return isPrefilled ? getRigMeters(readings, rig)[meterKind] : null;
 }
 

@@ -18,7 +18,7 @@ export interface ServiceChange {
 /** `complete` marks a task as done. `revise` corrects the baseline that the service set earlier. */
 type TaskEffect = 'complete' | 'revise' | 'none';
 
-type ServiceHistory = Pick<Garage, 'serviceEntries' | 'meterReadings' | 'settings'>;
+type BaselineRecords = Pick<Garage, 'serviceEntries' | 'meterReadings' | 'settings'>;
 
 function getMeterValue(task: Task, service: BaselineSource): number | null {
   return hasMeterCadence(task) ? service[task.meterKind] : null;
@@ -52,7 +52,7 @@ export function needsNextDueDate(task: Task, change: ServiceChange): boolean {
   );
 }
 
-function completeTask(task: Task, change: ServiceChange, garage: ServiceHistory): Task {
+function completeTask(task: Task, change: ServiceChange, garage: BaselineRecords): Task {
   const completedTask = { ...setBaseline(task, change.service, garage), fixedDueDate: null };
   const nextDueDate = change.nextDueDates[task.id];
   if (nextDueDate === undefined || !needsNextDueDate(task, change)) return completedTask;
@@ -60,7 +60,7 @@ function completeTask(task: Task, change: ServiceChange, garage: ServiceHistory)
   return { ...completedTask, fixedDueDate: nextDueDate, archived: task.archived || !isRepeating };
 }
 
-function reviseBaseline(task: Task, service: BaselineSource, garage: ServiceHistory): Task {
+function reviseBaseline(task: Task, service: BaselineSource, garage: BaselineRecords): Task {
   const isSeasonSkipped =
     task.lastDoneDate !== null &&
     task.lastSeasonDone !==
@@ -82,7 +82,7 @@ function reviseBaseline(task: Task, service: BaselineSource, garage: ServiceHist
 export function applyServiceToTask(
   task: Task,
   change: ServiceChange,
-  garage: ServiceHistory,
+  garage: BaselineRecords,
 ): Task {
   switch (getTaskEffect(task, change)) {
     case 'complete':

@@ -4,7 +4,7 @@ import { html, type Markup, renderInlineJpeg } from './markup';
 import type { RenderContext } from './renderContext';
 
 /** The caption repeats `dateText`, because a later row can fall on the page after its entry. */
-function renderFigure(base64: string, dateText: string): Markup {
+function renderReceipt(base64: string, dateText: string): Markup {
   return html`<figure>
     ${renderInlineJpeg(base64)}
     <figcaption>Receipt for ${dateText}</figcaption>
@@ -20,7 +20,7 @@ export function renderReceiptRows(
 ): Markup[] {
   const figures = receipts
     .flatMap((receipt) => base64ByPath.get(receipt.fileUri) ?? [])
-    .map((base64) => renderFigure(base64, dateText));
+    .map((base64) => renderReceipt(base64, dateText));
 
   const rows: Markup[] = [];
   for (let index = 0; index < figures.length; index += columnCount) {
