@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { Garage } from '@/domain/garage';
-import { getPhotoPaths } from '@/domain/photo/photoPaths';
+import { describeRecordReplacement } from '@/domain/backup/recordCounts';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useFeedback } from '@/hooks/useFeedback';
 import { type Job, useJob } from '@/hooks/useJob';
@@ -12,7 +11,6 @@ import { stageBackup, type StagedBackup } from '@/lib/backup/stageBackup';
 import type { JobContext } from '@/lib/job';
 import { createTemporaryLocation } from '@/lib/temporaryFiles';
 import { logError } from '@/utils/errors';
-import { formatCount, formatList } from '@/utils/text';
 
 const READ_FAILED_MESSAGE =
   'Couldn’t read that file. Check that your phone has free storage and try again.';
@@ -25,16 +23,6 @@ interface Restore {
   staged: StagedBackup | null;
   chooseFile: () => void;
   startRestore: (backup: StagedBackup) => void;
-}
-
-function describeReplacement(garage: Garage): string {
-  const counts = formatList([
-    formatCount(garage.rigs.length, 'rig'),
-    formatCount(garage.tasks.length, 'task'),
-    formatCount(garage.serviceEntries.length, 'service'),
-    formatCount(getPhotoPaths(garage).size, 'photo'),
-  ]);
-  return `The backup replaces all your records and settings, including ${counts}. This can’t be undone.`;
 }
 
 export function useRestore(): Restore {
@@ -63,7 +51,7 @@ export function useRestore(): Restore {
     if (scope === 'rig' || garage.rigs.length === 0) return true;
     return requestConfirmation({
       title: 'Replace your records?',
-      message: describeReplacement(garage),
+      message: describeRecordReplacement(garage),
       confirmLabel: 'Replace',
       isDestructive: true,
     });

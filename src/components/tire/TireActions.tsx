@@ -5,9 +5,9 @@ import { Columns } from '@/components/common/Columns';
 import { DeleteButton } from '@/components/common/DeleteButton';
 import type { Tire } from '@/domain/tire/tire';
 import { deleteTire, removeTire, restoreTire } from '@/domain/tire/tireChanges';
+import { describeTireDeletion } from '@/domain/tire/tireText';
 import { useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { useToday } from '@/hooks/useToday';
-import { formatCount } from '@/utils/text';
 
 const MIN_BUTTON_WIDTH = 156;
 
@@ -26,12 +26,6 @@ export function TireActions({ tire, readingCount }: TireActionsProps): ReactNode
       : commitWithToast((garage) => removeTire(garage, tire.id, today), 'Tire moved to Removed');
   }
 
-  function getDeletionMessage(): string {
-    const readingsText =
-      readingCount > 0 ? ` and its ${formatCount(readingCount, 'pressure reading')}` : '';
-    return `This deletes the tire${readingsText}. It can’t be undone.`;
-  }
-
   return (
     <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
       <Button
@@ -42,7 +36,7 @@ export function TireActions({ tire, readingCount }: TireActionsProps): ReactNode
       <DeleteButton
         label="Delete tire"
         dialogTitle={`Delete ${tire.position}?`}
-        getDialogMessage={getDeletionMessage}
+        getDialogMessage={() => describeTireDeletion(readingCount)}
         change={(garage) => deleteTire(garage, tire.id)}
         successMessage="Tire deleted"
       />

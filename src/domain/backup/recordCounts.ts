@@ -1,5 +1,6 @@
 import type { GarageRecords } from '@/domain/garage';
 import { getPhotoPaths } from '@/domain/photo/photoPaths';
+import { formatCount, formatList } from '@/utils/text';
 
 interface RecordCategory {
   label: string;
@@ -18,3 +19,14 @@ export const RECORD_CATEGORIES: RecordCategory[] = [
   { label: 'Checklists', getCount: (records) => records.checklistTemplates.length },
   { label: 'Checklist runs', getCount: (records) => records.checklistRuns.length },
 ];
+
+/** Returns the message of the confirmation before a restore replaces `records`. */
+export function describeRecordReplacement(records: GarageRecords): string {
+  const counts = formatList([
+    formatCount(records.rigs.length, 'rig'),
+    formatCount(records.tasks.length, 'task'),
+    formatCount(records.serviceEntries.length, 'service'),
+    formatCount(getPhotoPaths(records).size, 'photo'),
+  ]);
+  return `The backup replaces all your records and settings, including ${counts}. This can’t be undone.`;
+}

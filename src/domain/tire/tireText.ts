@@ -1,6 +1,6 @@
 import type { TextContext } from '@/domain/textContext';
 import { PRESSURE_UNIT_LABELS } from '@/domain/units';
-import { joinParts } from '@/utils/text';
+import { formatCount, joinParts } from '@/utils/text';
 import type { ManufactureWeek } from './dotCode';
 import { convertFromPsi, getDeficitPercent, getPressureLevel } from './pressure';
 import type { PressureReading, Tire } from './tire';
@@ -72,4 +72,10 @@ export function getTemperatureLabel({ cold }: PressureReading): string {
 /** "Removed Jan 5, 2027" */
 export function describeRemoval({ removedDate }: Tire, { formatter }: TextContext): string {
   return joinParts(['Removed', removedDate && formatter.formatDate(removedDate)], ' ');
+}
+
+export function describeTireDeletion(readingCount: number): string {
+  const readingsText =
+    readingCount > 0 ? ` and its ${formatCount(readingCount, 'pressure reading')}` : '';
+  return `This deletes the tire${readingsText}. It can’t be undone.`;
 }
