@@ -86,7 +86,7 @@ export function reviseReplacement(
   }
   const unmarkedGarage = setReplacedValue(garage, reading.id, meterKind, null);
   const { next } = findAdjacentReadings(garage.meterReadings, reading, meterKind);
-  if (next && (next[meterKind] ?? replacedValue) < replacedValue) {
+  if (next && next[meterKind] !== null && next[meterKind] < replacedValue) {
     return setReplacedValue(unmarkedGarage, next.id, meterKind, replacedValue);
   }
   return mapRebasedTasks(unmarkedGarage, (task) => restoreBaseline(task, replacedValue));

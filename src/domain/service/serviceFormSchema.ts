@@ -63,7 +63,7 @@ function toServiceInput(values: ParsedValues, garage: Garage): ServiceInput {
   const { cost, photos, nextDueDates, ...fields } = values;
   const entry = {
     ...fields,
-    shop: (fields.doneBy === 'shop' && fields.shop.trim()) || null,
+    shop: fields.doneBy === 'shop' ? fields.shop.trim() || null : null,
     // Storing the titles keeps the entry readable after its tasks are deleted.
     description: fields.description.trim() || joinTaskTitles(listLinkedTasks(garage.tasks, fields)),
     parts: fields.parts.trim(),
