@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import {
   chooseFile,
+  downloadFile,
   getButton,
   getVisibleText,
   openSampleGarage,
@@ -14,10 +15,7 @@ import {
 async function exportBackup(page: Page) {
   await getButton(page, 'Settings').click();
   await getButton(page, /^Back up,/).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export backup').click(),
-  ]);
+  const download = await downloadFile(page, 'Export backup');
   const filePath = await download.path();
   return { filePath, backup: JSON.parse(await readFile(filePath, 'utf8')) };
 }

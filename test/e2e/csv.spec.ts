@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import {
   chooseFile,
+  downloadFile,
   enterText,
   getButton,
   getVisibleText,
@@ -30,10 +31,7 @@ test('an imported spreadsheet’s totals appear under Costs', async ({ page }) =
 test('an exported log is recognized as already imported', async ({ page }) => {
   await openSampleGarage(page);
   await page.goto('/csv/export?rigId=big-blue');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Share CSV file').click(),
-  ]);
+  const download = await downloadFile(page, 'Share CSV file');
 
   await page.goto('/csv/import');
   await chooseFile(page, 'Choose file', await download.path());

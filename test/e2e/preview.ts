@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page, test as baseTest } from '@playwright/test';
+import { type Download, expect, type Locator, type Page, test as baseTest } from '@playwright/test';
 
 /** A test that fails on an uncaught page error, and that a source edit cannot reload. */
 export const test = baseTest.extend({
@@ -24,17 +24,6 @@ export function enterText(page: Page, label: string | RegExp, text: string): Pro
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
-export async function selectOption(page: Page, label: string, optionLabel: string): Promise<void> {
-  await getButton(page, new RegExp(`^${label}, `)).click();
-  await page.getByRole('dialog').getByRole('radio', { name: optionLabel, exact: true }).click();
-}
-
-export async function pickDate(page: Page, label: string, date: string): Promise<void> {
-  await getButton(page, new RegExp(`^${label}, `)).click();
-  await page.getByLabel('Calendar').fill(date);
-  await getButton(page, 'Done').click();
-}
-
 export function answerDialog(page: Page, label: string): Promise<void> {
   return getButton(page.getByRole('alertdialog'), label).click();
 }
@@ -50,6 +39,15 @@ export async function chooseFile(
     getButton(page, name).click(),
   ]);
   await chooser.setFiles(filePath);
+}
+
+/** Presses the button with `name` and resolves to the download that it starts. */
+export async function downloadFile(page: Page, name: string): Promise<Download> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, name).click(),
+  ]);
+  return download;
 }
 
 export function toggleDevPanel(page: Page): Promise<void> {

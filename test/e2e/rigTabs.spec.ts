@@ -40,7 +40,9 @@ test('a JPEG receipt is stored at 2000 px and survives a reload', async ({ page 
   await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalHeight', 2000);
 });
 
-test('six tires are entered in a row and get their pressures on one screen', async ({ page }) => {
+test('six tires are added consecutively and their pressures are logged on one screen', async ({
+  page,
+}) => {
   await openRigTab(page, 'F-350', 'Tires');
   await getButton(page, 'Add tire').click();
   await enterText(page, 'Target pressure', '80');

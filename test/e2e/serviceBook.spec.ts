@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
@@ -21,25 +20,8 @@ import {
   buildTextContext,
   TODAY,
 } from '../builders';
-import { getButton, openSampleGarage, test } from './preview';
-
-/** Returns the text of each page, with each run of whitespace as one space. */
-function extractPages(pdfPath: string): string[] {
-  const text = execFileSync('pdftotext', ['-raw', pdfPath, '-'], { encoding: 'utf8' });
-  return text
-    .split('\f')
-    .slice(0, -1)
-    .map((pageText) => pageText.replace(/\s+/g, ' ').trim());
-}
-
-function findPage(pdfPath: string, text: string): string | undefined {
-  return extractPages(pdfPath).find((pageText) => pageText.includes(text));
-}
-
-function countImages(pdfPath: string): number {
-  const listing = execFileSync('pdfimages', ['-list', pdfPath], { encoding: 'utf8' });
-  return listing.split('\n').filter((line) => line.includes(' image ')).length;
-}
+import { countImages, extractPages, findPage } from './pdfContent';
+import { downloadFile, getButton, openSampleGarage, test } from './preview';
 
 /** Asserts that every page has content and a footer, and returns the content. */
 function expectNumberedPages(pdfPath: string): string {
@@ -157,10 +139,7 @@ test('downloads a readable PDF from the preview in three taps', async ({ page })
 
   await getButton(page, /^Big Blue,/).click();
   await getButton(page, 'Service book').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Share PDF').click(),
-  ]);
+  const download = await downloadFile(page, 'Share PDF');
 
   const pdfPath = test.info().outputPath('book.pdf');
   await download.saveAs(pdfPath);
