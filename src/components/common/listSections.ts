@@ -1,3 +1,5 @@
+import type { Task } from '@/domain/task/task';
+
 export interface ListSection<Item> {
   /** Unique within the list. */
   title: string;
@@ -15,4 +17,8 @@ export function areSectionsEmpty(sections: readonly ListSection<unknown>[]): boo
 /** The `getKey` of a `GroupedList` whose items are stored records. */
 export function getRecordKey({ id }: { id: string }): string {
   return id;
+}
+
+export function getTaskKey({ task }: { task: Task }): string {
+  return task.id;
 }

@@ -12,7 +12,12 @@ import { DateBox, type DateBoxProps } from '@/components/input/DateBox';
 import type { OptionValue } from '@/components/input/options';
 import { SelectBox, type SelectBoxProps } from '@/components/input/Select';
 import { SwitchRow, type SwitchRowProps } from '@/components/input/SwitchRow';
-import { TextBox, type TextBoxProps } from '@/components/input/TextBox';
+import {
+  DECIMAL_INPUT_PROPS,
+  INTEGER_INPUT_PROPS,
+  TextBox,
+  type TextBoxProps,
+} from '@/components/input/TextBox';
 
 interface FieldReference<Values extends FieldValues> {
   control: Control<Values, unknown, unknown>;
@@ -67,19 +72,12 @@ export function TextField<Values extends FieldValues>({
   );
 }
 
-/** Holds text; the form's schema parses it. `returnKeyType` gives the iOS number pad a Done bar. */
+/** Holds text; the form's schema parses it. */
 export function NumberField<Values extends FieldValues>({
   isInteger,
   ...fieldProps
 }: FieldProps<Values, TextBoxProps> & { isInteger?: boolean }): ReactNode {
-  return (
-    <TextField
-      inputMode={isInteger ? 'numeric' : 'decimal'}
-      returnKeyType="done"
-      selectTextOnFocus
-      {...fieldProps}
-    />
-  );
+  return <TextField {...(isInteger ? INTEGER_INPUT_PROPS : DECIMAL_INPUT_PROPS)} {...fieldProps} />;
 }
 
 export function SelectField<Values extends FieldValues>({

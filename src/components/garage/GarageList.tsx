@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { BackupBanner } from '@/components/backup/BackupBanner';
 import { GroupedList } from '@/components/common/GroupedList';
+import { getTaskKey } from '@/components/common/listSections';
 import { ReminderBanner } from '@/components/reminder/ReminderBanner';
 import { TaskRow } from '@/components/task/TaskRow';
 import type { Rig } from '@/domain/rig/rig';
@@ -16,10 +17,6 @@ import { listRigPills } from './rigPills';
 
 interface GarageListProps {
   rigs: Rig[];
-}
-
-function getTaskId({ task }: TaskStatus): string {
-  return task.id;
 }
 
 function renderTaskRow(taskStatus: TaskStatus): ReactNode {
@@ -39,7 +36,7 @@ export function GarageList({ rigs }: GarageListProps): ReactNode {
   return (
     <GroupedList
       sections={sections}
-      getKey={getTaskId}
+      getKey={getTaskKey}
       renderRow={renderTaskRow}
       header={
         <>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { WrapRow } from '@/components/common/WrapRow';
 import { Chip } from './Chip';
 import { InputFrame, type InputLabels } from './InputFrame';
-import type { Option, OptionValue } from './options';
+import { type Option, type OptionValue, toggleValue } from './options';
 import type { SelectBoxProps } from './Select';
 
 /** Chips of which one is selected. */
@@ -51,14 +51,6 @@ export function CheckboxChips<Value extends OptionValue>({
   children,
   ...labels
 }: CheckboxChipsProps<Value>): ReactNode {
-  function toggleValue(toggledValue: Value): void {
-    onChange(
-      value.includes(toggledValue)
-        ? value.filter((item) => item !== toggledValue)
-        : [...value, toggledValue],
-    );
-  }
-
   return (
     <InputFrame {...labels}>
       <WrapRow role="group" aria-label={labels.label}>
@@ -68,7 +60,7 @@ export function CheckboxChips<Value extends OptionValue>({
             role="checkbox"
             label={option.label}
             isSelected={value.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => onChange(toggleValue(value, option.value))}
           />
         ))}
         {children}

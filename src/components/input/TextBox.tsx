@@ -10,6 +10,15 @@ import { InputBox, InputFrame, type InputLabels } from './InputFrame';
 
 const MULTILINE_MIN_HEIGHT = 72;
 
+/** `returnKeyType` gives the iOS number pad a Done bar. */
+export const DECIMAL_INPUT_PROPS = {
+  inputMode: 'decimal',
+  returnKeyType: 'done',
+  selectTextOnFocus: true,
+} as const;
+
+export const INTEGER_INPUT_PROPS = { ...DECIMAL_INPUT_PROPS, inputMode: 'numeric' } as const;
+
 export interface TextBoxProps extends InputLabels, Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** Text at the trailing edge, such as "mi". */

@@ -38,5 +38,11 @@ export function getOptionLabel<Value extends OptionValue>(
   return options.find((option) => option.value === value)?.label ?? 'Choose';
 }
 
+export function toggleValue<Value>(selectedValues: readonly Value[], value: Value): Value[] {
+  return selectedValues.includes(value)
+    ? selectedValues.filter((selectedValue) => selectedValue !== value)
+    : [...selectedValues, value];
+}
+
 export const RIG_SYSTEM_OPTIONS = createOptions(RIG_SYSTEM_LABELS, RIG_SYSTEM_ICONS);
 export const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNIT_LABELS);

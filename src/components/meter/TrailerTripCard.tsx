@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { Card, CardContent } from '@/components/common/Card';
 import { SwitchField } from '@/components/form/fields';
-import { TextBox } from '@/components/input/TextBox';
+import { DECIMAL_INPUT_PROPS, TextBox } from '@/components/input/TextBox';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { type MeterUpdateContext, suggestTripDistance } from '@/domain/meter/meterUpdate';
 import { describeLastReading, describeTripTotal } from '@/domain/meter/meterUpdateText';
@@ -53,9 +53,7 @@ export function TrailerTripCard({
             error={fieldState.error?.message}
             hint={describeTripTotal(context, trailer, distanceText)}
             unit={trailer.odoUnit}
-            inputMode="decimal"
-            returnKeyType="done"
-            selectTextOnFocus
+            {...DECIMAL_INPUT_PROPS}
           />
         </CardContent>
       )}

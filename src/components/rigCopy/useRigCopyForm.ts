@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { toggleValue } from '@/components/input/options';
 import type { Rig } from '@/domain/rig/rig';
 import { type CopyCandidate, listCopyCandidates } from '@/domain/rigCopy/copyCandidates';
 import { copyToRig, getCopySelection } from '@/domain/rigCopy/copyToRig';
@@ -49,11 +50,7 @@ export function useRigCopyForm(initialSourceRig: Rig, targetRig: Rig): RigCopyFo
   );
 
   const toggleKey = useCallback(
-    (key: string) => {
-      const keys = new Set(getValues('selectedKeys'));
-      if (!keys.delete(key)) keys.add(key);
-      setSelectedKeys([...keys]);
-    },
+    (key: string) => setSelectedKeys(toggleValue(getValues('selectedKeys'), key)),
     [getValues, setSelectedKeys],
   );
 

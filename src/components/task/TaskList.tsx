@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
-import { areSectionsEmpty, type ListSection } from '@/components/common/listSections';
+import { areSectionsEmpty, getTaskKey, type ListSection } from '@/components/common/listSections';
 import type { Rig } from '@/domain/rig/rig';
 import type { Status } from '@/domain/task/cadenceStatus';
 import { describeIntervals } from '@/domain/task/intervalText';
@@ -20,10 +20,6 @@ import { TaskRow } from './TaskRow';
 type TaskListItem = TaskStatus | { task: Task; status: null };
 
 const SECTION_STATUSES: Status[] = ['overdue', 'due_soon', 'ok', 'not_started'];
-
-function getTaskId({ task }: TaskListItem): string {
-  return task.id;
-}
 
 function useTaskSections(rig: Rig): ListSection<TaskListItem>[] {
   const { tasks } = useGarage('tasks');
@@ -65,7 +61,7 @@ export function TaskList({ rig }: TaskListProps): ReactNode {
   return (
     <GroupedList
       sections={sections}
-      getKey={getTaskId}
+      getKey={getTaskKey}
       renderRow={renderRow}
       header={
         isEmpty && (
