@@ -5,13 +5,9 @@ import {
   removeImportedEntries,
   toServiceEntry,
 } from '@/domain/csv/importChanges';
-import {
-  createDefaultChoices,
-  findRigByVehicleNames,
-  type ImportChoices,
-  listVehicleNames,
-} from '@/domain/csv/importChoices';
+import { createDefaultChoices, type ImportChoices } from '@/domain/csv/importChoices';
 import type { ImportPreview } from '@/domain/csv/importPreview';
+import { findRigByVehicleNames, listVehicleNames } from '@/domain/csv/rowSelection';
 import type { Rig } from '@/domain/rig/rig';
 import { listRigEntries } from '@/domain/service/serviceLog';
 import { SAVE_FAILED_MESSAGE, useCommitWithToast } from '@/hooks/useCommitWithToast';

@@ -1,17 +1,7 @@
-import type { Rig } from '@/domain/rig/rig';
 import type { DistanceUnit } from '@/domain/units';
-import { groupRecords } from '@/utils/records';
 import type { DateOrder } from './cells/dateCell';
-import { toVehicleKey } from './cells/textCell';
 import type { ColumnRole } from './columnRole';
-import {
-  type CsvTable,
-  getCell,
-  isImportable,
-  type RowKind,
-  type TableBlock,
-  type TableRow,
-} from './csvTable';
+import type { CsvTable } from './csvTable';
 
 /** What the owner can change in the preview. `null` leaves the decision to the file. */
 export interface ImportChoices {
@@ -23,16 +13,6 @@ export interface ImportChoices {
   currency: string | null;
 }
 
-export interface RowSelection {
-  rows: TableRow[];
-  vehicleNames: string[];
-  vehicleName: string;
-  /** The rows of the selected vehicle by kind, whether selected or not. */
-  rowCounts: Record<RowKind, number>;
-  skippedRowCount: number;
-  otherVehicleRowCount: number;
-}
-
 export function createDefaultChoices(table: CsvTable): ImportChoices {
   return {
     columnRoles: table.columnRoles,
@@ -41,61 +21,5 @@ export function createDefaultChoices(table: CsvTable): ImportChoices {
     dateOrder: null,
     distanceUnit: null,
     currency: null,
-  };
-}
-
-/** Returns the distinct values of the vehicle column; [''] if `table` has no such column. */
-export function listVehicleNames(table: TableBlock): string[] {
-  const vehicleIndex = table.columnRoles.indexOf('vehicle');
-  const names = new Set(table.rows.filter(isImportable).map((row) => getCell(row, vehicleIndex)));
-  return [...groupRecords([...names], toVehicleKey).values()].map(([name = '']) => name);
-}
-
-function hasVehicleName(rig: Pick<Rig, 'name'>, vehicleName: string): boolean {
-  return toVehicleKey(rig.name) === toVehicleKey(vehicleName);
-}
-
-export function findRigByVehicleNames(
-  rigs: readonly Rig[],
-  vehicleNames: readonly string[],
-): Rig | undefined {
-  return rigs.find((rig) => vehicleNames.some((name) => hasVehicleName(rig, name)));
-}
-
-/** Selects the rows of one vehicle: the chosen one, else the one named like `rig`, else the first. */
-export function selectRows(
-  table: TableBlock,
-  choices: ImportChoices,
-  rig: Pick<Rig, 'name'>,
-): RowSelection {
-  const vehicleIndex = table.columnRoles.indexOf('vehicle');
-  const vehicleNames = listVehicleNames(table);
-  const vehicleName =
-    vehicleNames.find((name) => name === choices.vehicleName) ??
-    vehicleNames.find((name) => hasVehicleName(rig, name)) ??
-    vehicleNames[0] ??
-    '';
-
-  const vehicleKey = toVehicleKey(vehicleName);
-  const vehicleRows =
-    vehicleNames.length > 1
-      ? table.rows.filter(
-          (row) =>
-            row.cells.length === 0 || toVehicleKey(getCell(row, vehicleIndex)) === vehicleKey,
-        )
-      : table.rows;
-  const rowCounts = { service: 0, expense: 0, fuel: 0, other: 0 };
-  for (const row of vehicleRows) rowCounts[row.kind]++;
-  const rows = vehicleRows.filter((row) =>
-    choices.includesExpenses ? isImportable(row) : row.kind === 'service',
-  );
-
-  return {
-    rows,
-    vehicleNames,
-    vehicleName,
-    rowCounts,
-    skippedRowCount: vehicleRows.length - rows.length,
-    otherVehicleRowCount: table.rows.length - vehicleRows.length,
   };
 }

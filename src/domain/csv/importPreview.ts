@@ -3,9 +3,10 @@ import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import type { DateQuestion } from './columns/dateColumn';
 import { type Duplicate, separateDuplicates } from './duplicates';
-import type { ImportChoices, RowSelection } from './importChoices';
+import type { ImportChoices } from './importChoices';
 import { applyUnits, detectUnits, type ImportEntry, type ImportUnits } from './importUnits';
 import type { RowEntry, RowError } from './rowReader';
+import type { RowSelection } from './rowSelection';
 
 export interface ImportTarget {
   rig: Pick<Rig, 'name' | 'odoUnit' | 'hasGenerator'>;

@@ -4,8 +4,8 @@ import { formatCount, formatList } from '@/utils/text';
 import { quoteCell } from './cells/textCell';
 import { type ColumnRole, listColumnIndexes } from './columnRole';
 import { getColumnName, type TableBlock } from './csvTable';
-import type { RowSelection } from './importChoices';
 import type { ImportPreview, ImportTarget } from './importPreview';
+import type { RowSelection } from './rowSelection';
 
 type Columns = Pick<TableBlock, 'headers' | 'columnRoles'>;
 

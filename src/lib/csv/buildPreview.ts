@@ -1,7 +1,8 @@
 import type { CsvTable } from '@/domain/csv/csvTable';
-import { type ImportChoices, selectRows } from '@/domain/csv/importChoices';
+import type { ImportChoices } from '@/domain/csv/importChoices';
 import { type ImportPreview, type ImportTarget, planImport } from '@/domain/csv/importPreview';
 import { createRowReader, type RowEntry, type RowError } from '@/domain/csv/rowReader';
+import { selectRows } from '@/domain/csv/rowSelection';
 import { type JobContext, reportProgress } from '@/lib/job';
 import type { CalendarDate } from '@/utils/calendarDate';
 
