@@ -13,15 +13,15 @@ import { RecordCountTable } from './RecordCountTable';
 import { useWholeGarage } from './useWholeGarage';
 
 interface RestorePreviewProps {
-  staged: StagedBackup;
+  backup: StagedBackup;
 }
 
-export function RestorePreview({ staged }: RestorePreviewProps): ReactNode {
+export function RestorePreview({ backup }: RestorePreviewProps): ReactNode {
   const garage = useWholeGarage();
-  const exportDate = useFormatter().formatDate(toCalendarDate(staged.exportedAt));
-  const isHandOver = staged.scope === 'rig';
+  const exportDate = useFormatter().formatDate(toCalendarDate(backup.exportedAt));
+  const isHandOver = backup.scope === 'rig';
   const comparisonColumns = [
-    { title: 'Backup', records: staged.garage },
+    { title: 'Backup', records: backup.garage },
     { title: 'This phone', records: garage },
   ];
 
@@ -31,7 +31,7 @@ export function RestorePreview({ staged }: RestorePreviewProps): ReactNode {
         <ListRow
           icon="file-check-outline"
           title={`${isHandOver ? 'Hand-over' : 'Backup'} from ${exportDate}`}
-          subtitle={formatList(staged.garage.rigs.map((rig) => rig.name)) || 'No rigs'}
+          subtitle={formatList(backup.garage.rigs.map((rig) => rig.name)) || 'No rigs'}
         />
       </Card>
       {isHandOver && (
@@ -54,13 +54,13 @@ export function RestorePreview({ staged }: RestorePreviewProps): ReactNode {
           />
         </Banner>
       )}
-      {staged.missingPhotoCount > 0 && (
+      {backup.missingPhotoCount > 0 && (
         <Banner
           icon="image-off-outline"
-          message={`This file is missing ${formatCount(staged.missingPhotoCount, 'photo')}. Everything else can be restored.`}
+          message={`This file is missing ${formatCount(backup.missingPhotoCount, 'photo')}. Everything else can be restored.`}
         />
       )}
-      <RecordCountTable columns={isHandOver ? [{ records: staged.garage }] : comparisonColumns} />
+      <RecordCountTable columns={isHandOver ? [{ records: backup.garage }] : comparisonColumns} />
     </>
   );
 }

@@ -9,15 +9,15 @@ import { RestorePreview } from './RestorePreview';
 import { useRestore } from './useRestore';
 
 export function RestoreScreen(): ReactNode {
-  const { job, staged, chooseFile, startRestore } = useRestore();
+  const { job, stagedBackup, chooseFile, startRestore } = useRestore();
 
   return (
     <Screen>
       <ScreenHeader title="Restore" />
       <ScreenScrollView>
-        {staged ? (
+        {stagedBackup ? (
           <>
-            <RestorePreview staged={staged} />
+            <RestorePreview backup={stagedBackup} />
             <Button label="Choose another file" variant="link" onPress={chooseFile} />
           </>
         ) : (
@@ -29,10 +29,10 @@ export function RestoreScreen(): ReactNode {
         )}
       </ScreenScrollView>
       <JobFooter job={job}>
-        {staged ? (
+        {stagedBackup ? (
           <Button
-            label={staged.scope === 'rig' ? 'Add to my garage' : 'Restore this backup'}
-            onPress={() => startRestore(staged)}
+            label={stagedBackup.scope === 'rig' ? 'Add to my garage' : 'Restore this backup'}
+            onPress={() => startRestore(stagedBackup)}
           />
         ) : (
           <Button label="Choose file" icon="folder-open-outline" onPress={chooseFile} />

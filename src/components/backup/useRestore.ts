@@ -17,33 +17,33 @@ const READ_FAILED_MESSAGE =
 const RESTORE_FAILED_MESSAGE =
   'Couldn’t restore, so nothing was changed. Check that your phone has free storage and choose the file again.';
 
-interface Restore {
+interface RestoreState {
   job: Job;
   /** The validated file that awaits the user's decision. */
-  staged: StagedBackup | null;
+  stagedBackup: StagedBackup | null;
   chooseFile: () => void;
   startRestore: (backup: StagedBackup) => void;
 }
 
-export function useRestore(): Restore {
+export function useRestore(): RestoreState {
   const services = useServices();
   const { adapters, backupStatusStore, garageStore } = services;
   const requestConfirmation = useConfirmation();
   const { showSuccess } = useFeedback();
   const job = useJob();
-  const [staged, setStaged] = useState<StagedBackup | null>(null);
+  const [stagedBackup, setStagedBackup] = useState<StagedBackup | null>(null);
 
   useEffect(() => {
-    if (!staged) return;
-    return () => void adapters.files.deleteDirectory(staged.directory).catch(logError);
-  }, [adapters, staged]);
+    if (!stagedBackup) return;
+    return () => void adapters.files.deleteDirectory(stagedBackup.directory).catch(logError);
+  }, [adapters, stagedBackup]);
 
   async function pickAndStageFile(jobContext: JobContext): Promise<void> {
     const destination = createTemporaryLocation(adapters.createId, 'backup.json');
     const file = await adapters.fileExchange.pickFile(destination);
     if (!file) return;
-    setStaged(null);
-    setStaged(await stageBackup(adapters, file, jobContext));
+    setStagedBackup(null);
+    setStagedBackup(await stageBackup(adapters, file, jobContext));
   }
 
   async function confirmReplacement({ scope }: StagedBackup): Promise<boolean> {
@@ -62,7 +62,7 @@ export function useRestore(): Restore {
     try {
       await restoreBackup(services, backup, jobContext);
     } finally {
-      setStaged(null);
+      setStagedBackup(null);
     }
     if (backup.scope === 'garage') backupStatusStore.recordRestore();
     router.dismissTo('/');
@@ -71,7 +71,7 @@ export function useRestore(): Restore {
 
   return {
     job,
-    staged,
+    stagedBackup,
     chooseFile: () => job.startJob(pickAndStageFile, READ_FAILED_MESSAGE),
     startRestore: (backup) =>
       job.startJob((jobContext) => confirmAndRestore(backup, jobContext), RESTORE_FAILED_MESSAGE),

@@ -9,7 +9,7 @@ import { Button } from './Button';
 interface DeleteButtonProps {
   label: string;
   dialogTitle: string;
-  /** Says what `change` removes. */
+  /** Describes what `change` removes. */
   getDialogMessage: (garage: Garage) => string;
   change: GarageChange;
   successMessage: string;

@@ -24,7 +24,7 @@ export function ScreenScrollView({ children }: ScreenPartProps): ReactNode {
   );
 }
 
-/** Holds the screen's main actions within thumb reach, above the home indicator. */
+/** Positions the screen's main actions at the bottom, above the home indicator. */
 export function ScreenFooter({ children }: ScreenPartProps): ReactNode {
   return <View style={styles.footer}>{children}</View>;
 }

@@ -23,7 +23,7 @@ const ROLE_OPTIONS = createOptions(COLUMN_ROLE_LABELS).map((option) => ({
 }));
 
 /** Returns the first value of each column that has one. */
-function listSamples({ headers, rows }: CsvTable): { columnIndex: number; sample: string }[] {
+function listColumnSamples({ headers, rows }: CsvTable): { columnIndex: number; sample: string }[] {
   return headers.flatMap((_header, columnIndex) => {
     const sampleRow = rows.find((row) => row.cells[columnIndex]);
     return sampleRow ? { columnIndex, sample: getExcerpt(getCell(sampleRow, columnIndex)) } : [];
@@ -41,7 +41,7 @@ export function ColumnRolesSection({
   columnRoles,
   onChange,
 }: ColumnRolesSectionProps): ReactNode {
-  const samples = useMemo(() => listSamples(table), [table]);
+  const samples = useMemo(() => listColumnSamples(table), [table]);
   const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
   const isExpanded = isExpandedByUser ?? !table.columnRoles.includes('date');
   if (samples.length === 0) return null;

@@ -20,7 +20,7 @@ import { ImportOptionsCard } from './ImportOptionsCard';
 import { getOmittedRowKey, type OmittedRow, renderOmittedRow } from './omittedRows';
 import type { ImportStepProps } from './useCsvImport';
 
-const FIRST_ENTRY_COUNT = 3;
+const PREVIEW_ENTRY_COUNT = 3;
 
 export function ImportPreviewStep({ csvImport, draft }: ImportStepProps): ReactNode {
   const formatter = useFormatter();
@@ -28,20 +28,20 @@ export function ImportPreviewStep({ csvImport, draft }: ImportStepProps): ReactN
   const { file, rig, choices } = draft;
   const { dateQuestion, newEntries, errors, duplicates } = draft.preview;
   const missingColumnMessage = describeMissingColumn(choices.columnRoles);
-  const hasDates = !missingColumnMessage && (!dateQuestion || choices.dateOrder !== null);
-  const canImport = hasDates && newEntries.length > 0;
+  const areDatesResolved = !missingColumnMessage && (!dateQuestion || choices.dateOrder !== null);
+  const canImport = areDatesResolved && newEntries.length > 0;
 
   const sections = useMemo(
     (): ListSection<OmittedRow>[] => [
-      { title: 'Rows that can’t be read', items: hasDates ? errors : [] },
-      { title: 'Already in the log', items: hasDates ? duplicates : [] },
+      { title: 'Rows that can’t be read', items: areDatesResolved ? errors : [] },
+      { title: 'Already in the log', items: areDatesResolved ? duplicates : [] },
     ],
-    [hasDates, errors, duplicates],
+    [areDatesResolved, errors, duplicates],
   );
 
   function getFooterHint(): string {
     if (missingColumnMessage) return 'Choose the date column to continue.';
-    if (!hasDates) return 'Choose how the dates are written to continue.';
+    if (!areDatesResolved) return 'Choose how the dates are written to continue.';
     return canImport
       ? `Adds to ${rig.name}’s log. Meters and tasks don’t change.`
       : 'There’s nothing new to import.';
@@ -71,22 +71,22 @@ export function ImportPreviewStep({ csvImport, draft }: ImportStepProps): ReactN
             onChange={(dateOrder) => updateDraft({ dateOrder })}
           />
         )}
-        {hasDates && <EntrySummary entries={newEntries} />}
+        {areDatesResolved && <EntrySummary entries={newEntries} />}
       </Card>
       {missingColumnMessage ? (
         <Banner icon="alert-outline" color="statusDueSoon" message={missingColumnMessage} />
       ) : null}
-      {hasDates && <ImportNotices draft={draft} />}
+      {areDatesResolved && <ImportNotices draft={draft} />}
       {canImport && (
         <Section title="First entries">
           <Card>
-            {newEntries.slice(0, FIRST_ENTRY_COUNT).map((entry) => (
+            {newEntries.slice(0, PREVIEW_ENTRY_COUNT).map((entry) => (
               <ImportEntryRow key={entry.rowNumber} entry={entry} />
             ))}
           </Card>
         </Section>
       )}
-      {hasDates && (
+      {areDatesResolved && (
         <Section title="Options">
           <ImportOptionsCard csvImport={csvImport} draft={draft} />
         </Section>

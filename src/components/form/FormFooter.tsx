@@ -14,7 +14,7 @@ export interface FormFooterProps<Input extends FieldValues, Output> {
   /** A second way to save, such as "Save and add another". */
   secondarySave?: { label: string; onSave: SaveHandler<Output> };
   isSaveDisabled?: boolean;
-  /** Says what saving will do. An error replaces it. */
+  /** Describes the effect of saving. An error replaces it. */
   summary?: ReactNode;
 }
 

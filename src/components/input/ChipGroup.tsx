@@ -6,7 +6,6 @@ import { InputFrame, type InputLabels } from './InputFrame';
 import { type Option, type OptionValue, toggleValue } from './options';
 import type { SelectBoxProps } from './Select';
 
-/** Chips of which one is selected. */
 export function RadioChips<Value extends OptionValue>({
   options,
   value,
@@ -43,7 +42,6 @@ export interface CheckboxChipsProps<Value extends OptionValue> extends InputLabe
   children?: ReactNode;
 }
 
-/** Chips of which any number are selected. */
 export function CheckboxChips<Value extends OptionValue>({
   options,
   value,

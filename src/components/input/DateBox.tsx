@@ -19,7 +19,7 @@ export interface DateBoxProps extends InputLabels {
   maximumDate?: CalendarDate;
 }
 
-function formatValue(
+function formatDateValue(
   value: CalendarDate | null,
   today: CalendarDate,
   formatter: Formatter,
@@ -42,18 +42,18 @@ export function DateBox({
   const { datePicker } = useAdapters();
   const formatter = useFormatter();
   const today = useToday();
-  const [calendarDate, setCalendarDate] = useState<CalendarDate | null>(null);
+  const [pendingDate, setPendingDate] = useState<CalendarDate | null>(null);
 
   async function openPicker(): Promise<void> {
     Keyboard.dismiss();
     const initialDate = clampDate(value ?? today, minimumDate, maximumDate);
-    if (datePicker.kind === 'inline') return setCalendarDate(initialDate);
+    if (datePicker.kind === 'inline') return setPendingDate(initialDate);
     const pickedDate = await datePicker.pickDate({ value: initialDate, minimumDate, maximumDate });
     if (pickedDate) onChange(pickedDate);
   }
 
   function confirmDate(date: CalendarDate): void {
-    setCalendarDate(null);
+    setPendingDate(null);
     onChange(date);
   }
 
@@ -61,7 +61,7 @@ export function DateBox({
     <InputFrame {...labels}>
       <PickerBox
         label={labels.label}
-        valueText={formatValue(value, today, formatter)}
+        valueText={formatDateValue(value, today, formatter)}
         icon="calendar"
         error={labels.error}
         onPress={() => void openPicker()}
@@ -75,15 +75,15 @@ export function DateBox({
           onPress={onClear}
         />
       )}
-      {datePicker.kind === 'inline' && calendarDate !== null && (
-        <ModalSheet title={labels.label} onClose={() => setCalendarDate(null)}>
+      {datePicker.kind === 'inline' && pendingDate !== null && (
+        <ModalSheet title={labels.label} onClose={() => setPendingDate(null)}>
           <datePicker.Calendar
-            value={calendarDate}
+            value={pendingDate}
             minimumDate={minimumDate}
             maximumDate={maximumDate}
-            onChange={setCalendarDate}
+            onChange={setPendingDate}
           />
-          <Button label="Done" onPress={() => confirmDate(calendarDate)} />
+          <Button label="Done" onPress={() => confirmDate(pendingDate)} />
         </ModalSheet>
       )}
     </InputFrame>

@@ -4,7 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
-/** Says so when reminders cannot be delivered. */
+/** Renders nothing unless the permission is missing or the system refused a reminder. */
 export function ReminderBanner(): ReactNode {
   const { permission, hasRefusal, action } = useNotificationPermission();
   if (permission === null || (permission === 'granted' && !hasRefusal)) return null;

@@ -8,10 +8,10 @@ import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { LogToolbar } from './LogToolbar';
 import { ServiceRow } from './ServiceRow';
-import type { ServiceLog } from './useServiceLog';
+import type { ServiceLogState } from './useServiceLog';
 
 interface LogListProps {
-  log: ServiceLog;
+  log: ServiceLogState;
   rig: Rig;
 }
 

@@ -5,12 +5,12 @@ import { RIG_SYSTEM_OPTIONS } from '@/components/input/options';
 import { SelectChip } from '@/components/input/Select';
 import { TextBox } from '@/components/input/TextBox';
 import { CsvMenu } from './CsvMenu';
-import type { ServiceLog } from './useServiceLog';
+import type { ServiceLogState } from './useServiceLog';
 
 const SYSTEM_OPTIONS = [{ value: null, label: 'All systems' }, ...RIG_SYSTEM_OPTIONS];
 
 interface LogToolbarProps {
-  log: ServiceLog;
+  log: ServiceLogState;
   rigId: string;
 }
 

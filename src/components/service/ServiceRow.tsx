@@ -27,15 +27,17 @@ export function ServiceRow({ entry, rig, isYearHidden }: ServiceRowProps): React
   const { formatter } = textContext;
   const { receiptPhotos } = useGarage('receiptPhotos');
   const receiptCount = listReceipts(receiptPhotos, entry.id).length;
+  // `formatShortDate` omits the year of its reference date.
+  const dateText = isYearHidden
+    ? formatter.formatShortDate(entry.date, entry.date)
+    : formatter.formatDate(entry.date);
 
   return (
     <ListRow
       icon={RIG_SYSTEM_ICONS[entry.system]}
       title={getServiceTitle(entry)}
       subtitle={joinParts([
-        isYearHidden
-          ? formatter.formatShortDate(entry.date, entry.date)
-          : formatter.formatDate(entry.date),
+        dateText,
         formatPrimaryReading(entry, rig, formatter),
         receiptCount > 0 ? formatCount(receiptCount, 'receipt') : describeDoneBy(entry),
       ])}

@@ -23,7 +23,7 @@ interface TaskChipsFieldProps {
   suggestedTaskIds?: readonly string[];
 }
 
-function toOption(task: Task): Option<string> {
+function toTaskOption(task: Task): Option<string> {
   return { value: task.id, label: task.title };
 }
 
@@ -66,7 +66,11 @@ export function TaskChipsField({
   const selectionProps = { value: field.value, onChange: setTaskIds };
   return (
     <>
-      <CheckboxChips label="Tasks done" options={visibleTasks.map(toOption)} {...selectionProps}>
+      <CheckboxChips
+        label="Tasks done"
+        options={visibleTasks.map(toTaskOption)}
+        {...selectionProps}
+      >
         {hasHiddenTasks && (
           <Chip label={visibleTasks.length > 0 ? 'More…' : 'Choose tasks…'} onPress={openSheet} />
         )}
@@ -77,7 +81,7 @@ export function TaskChipsField({
             <CheckboxChips
               key={system}
               label={RIG_SYSTEM_LABELS[system]}
-              options={systemTasks.map(toOption)}
+              options={systemTasks.map(toTaskOption)}
               {...selectionProps}
             />
           ))}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { Task } from '@/domain/task/task';
 import { closeScreen } from '@/hooks/navigation';
 
-/** Leaves the current screen, for the list of `tasks` if any lost the service behind its baseline. */
+/** Replaces the current screen with the review of `tasks`, or closes it if `tasks` is empty. */
 export function closeOrReviewTasks(rigId: string, tasks: readonly Task[]): void {
   if (tasks.length === 0) return closeScreen();
   const taskIds = tasks.map((task) => task.id).join(',');

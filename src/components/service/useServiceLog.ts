@@ -14,7 +14,7 @@ import { createSearchIndex, searchEntries } from '@/domain/service/serviceSearch
 import { useGarage } from '@/hooks/useGarage';
 import { logParamsSchema } from './routeParams';
 
-export interface ServiceLog {
+export interface ServiceLogState {
   /** The matching entries, by year. */
   sections: ListSection<ServiceEntry>[];
   /** Every year in which the rig has an entry, newest first. */
@@ -26,7 +26,7 @@ export interface ServiceLog {
   showAllEntries: () => void;
 }
 
-export function useServiceLog(rigId: string): ServiceLog {
+export function useServiceLog(rigId: string): ServiceLogState {
   const { serviceEntries, tasks } = useGarage('serviceEntries', 'tasks');
   // The route's parameters hold the filter, so a link also applies it to a mounted tab.
   const filter = logParamsSchema.parse(useLocalSearchParams());

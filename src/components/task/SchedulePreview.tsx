@@ -18,7 +18,7 @@ interface SchedulePreviewProps {
   statusContext: StatusContext;
 }
 
-/** Says when `task` will be due if the form is saved. Renders nothing while a cadence is invalid. */
+/** Shows when `task` will be due if the form is saved. Renders nothing while a cadence is invalid. */
 export function SchedulePreview({
   control,
   schema,

@@ -41,7 +41,7 @@ export function LogPressureScreen({ rig, focusedTireId }: LogPressureScreenProps
     },
   });
 
-  async function saveCheck(check: PressureCheck): Promise<SaveResult> {
+  async function savePressureCheck(check: PressureCheck): Promise<SaveResult> {
     const readingCount = check.measurements.length;
     if (readingCount === 0) throw new UserFacingError('Enter the pressure of at least one tire.');
     await commitChange((garage) => addPressureReadings(garage, check, clock.getNow(), createId));
@@ -50,7 +50,7 @@ export function LogPressureScreen({ rig, focusedTireId }: LogPressureScreenProps
 
   if (installedTires.length === 0) return <Redirect href={`/rigs/${rig.id}/tires`} />;
   return (
-    <FormScreen title="Log pressure" form={form} onSave={saveCheck}>
+    <FormScreen title="Log pressure" form={form} onSave={savePressureCheck}>
       <Card>
         <SwitchField
           control={form.control}

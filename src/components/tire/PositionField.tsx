@@ -14,7 +14,7 @@ import { useGarage } from '@/hooks/useGarage';
 interface PositionFieldProps {
   form: UseFormReturn<TireFormValues, unknown, TireInput>;
   rig: Rig;
-  /** The tire being edited or replaced, whose position counts as free. */
+  /** The tire being edited or replaced, whose position counts as unoccupied. */
   sourceTireId?: string;
 }
 
