@@ -1,4 +1,4 @@
-export interface DialogChoice<Value> {
+interface DialogChoice<Value> {
   label: string;
   value: Value;
   isDestructive?: boolean;

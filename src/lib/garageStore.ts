@@ -10,7 +10,7 @@ import type { Unsubscribe } from '@/utils/subscriptions';
 import { hasSnapshot, readSnapshot } from './recovery/snapshotFile';
 import { createGarageStorage } from './storage/garageStorage';
 
-export type GarageState =
+type GarageState =
   | { status: 'loading' }
   | { status: 'failed'; error: unknown; snapshot: Backup | null }
   | { status: 'loaded'; garage: Garage };

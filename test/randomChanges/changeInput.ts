@@ -20,7 +20,7 @@ export const changeInputArbitrary = fc.record({
   decreaseCauses: fc.record({ odometer: fc.constantFrom('mistake', 'replacement') }),
 });
 
-export type ChangeInput = (typeof changeInputArbitrary extends fc.Arbitrary<infer Values>
+type ChangeInput = (typeof changeInputArbitrary extends fc.Arbitrary<infer Values>
   ? Values
   : never) & { createId: IdGenerator };
 

@@ -7,7 +7,7 @@ export const BACKUP_MIME_TYPE = 'application/json';
 
 /** A `garage` file replaces the reader's records. A `rig` file adds one rig to them. */
 export const BACKUP_SCOPES = ['garage', 'rig'] as const;
-export type BackupScope = (typeof BACKUP_SCOPES)[number];
+type BackupScope = (typeof BACKUP_SCOPES)[number];
 
 /** The contents of a backup file, except for its photos. */
 export interface Backup {

@@ -9,7 +9,7 @@ import { selectRigRecords } from '@/domain/rig/rigRecords';
 import { convertTaskSeasons } from '@/domain/settings/settingsChanges';
 import { appendRecords } from '@/utils/records';
 
-export interface HandOverOptions {
+interface HandOverOptions {
   /** Also governs receipt photos, because a receipt shows its cost. */
   includesCosts: boolean;
 }

@@ -6,7 +6,7 @@ import { joinParts } from '@/utils/text';
 import type { MeterKind } from './meterReading';
 import { getMeterKinds } from './rigMeters';
 
-export type MeterUnit = DistanceUnit | 'h';
+type MeterUnit = DistanceUnit | 'h';
 
 export function getMeterUnit(rig: Pick<Rig, 'odoUnit'>, meterKind: MeterKind): MeterUnit {
   return meterKind === 'genHours' ? 'h' : rig.odoUnit;

@@ -15,7 +15,7 @@ import { type DateRange, isInRange } from './dateRange';
 import { type LastDone, listLastDone } from './lastDone';
 import { redactCosts, redactVin } from '@/domain/redaction';
 
-export interface ServiceHistory {
+interface ServiceHistory {
   entries: ServiceEntry[];
   receipts: ReceiptPhoto[];
 }

@@ -54,7 +54,7 @@ export const taskSchema = z.object({
 export type Task = z.infer<typeof taskSchema>;
 
 export type MeterTask = Task & { meterInterval: number; meterKind: MeterKind };
-export type DateIntervalTask = Task & { dateInterval: number; dateUnit: DateUnit };
+type DateIntervalTask = Task & { dateInterval: number; dateUnit: DateUnit };
 
 export function hasMeterCadence(task: Task): task is MeterTask {
   return task.meterInterval !== null && task.meterKind !== null;

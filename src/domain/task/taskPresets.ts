@@ -1,6 +1,6 @@
 import type { Task } from './task';
 
-export interface TaskPreset {
+interface TaskPreset {
   id: string;
   label: string;
   /** Excludes the cadences, because every interval must come from the owner's manual. */

@@ -24,7 +24,7 @@ export interface TripRigItem {
 
 export type TripItem = TripTaskItem | TripTireItem | TripRigItem;
 
-export interface TripPlan {
+interface TripPlan {
   overdueTasks: TripTaskItem[];
   dueTasks: TripTaskItem[];
   tireWarnings: TripTireItem[];

@@ -5,7 +5,7 @@ import { convertDistance, type DistanceUnit } from '@/domain/units';
 import type { Trip } from './trip';
 
 /** How far a trip advances each meter and the calendar. A `null` field is unknown. */
-export interface TripUsage extends Pick<Trip, 'distance' | 'genHours'> {
+interface TripUsage extends Pick<Trip, 'distance' | 'genHours'> {
   distanceUnit: DistanceUnit;
   dayCount: number | null;
 }

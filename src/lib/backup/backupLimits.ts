@@ -6,7 +6,7 @@ const MEGABYTE = 1_000_000;
 const RESERVED_BYTE_COUNT = 20 * MEGABYTE;
 
 /** The limits bound the reader's memory. A 20-year garage has about 6 MB of records. */
-export const BACKUP_LIMITS = {
+const BACKUP_LIMITS = {
   fileByteCount: { maximum: 8000 * MEGABYTE, cause: 'it’s larger than 8 GB' },
   bufferedByteCount: {
     maximum: 64 * MEGABYTE,

@@ -12,7 +12,7 @@ import { createProgressReporter } from './progressReporter';
 
 export type BackupContents = Pick<Backup, 'scope' | 'garage'>;
 
-export interface WrittenBackup {
+interface WrittenBackup {
   location: FileLocation;
   /** The number of photos that were left out because their file does not exist. */
   missingPhotoCount: number;

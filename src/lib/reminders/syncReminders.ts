@@ -5,7 +5,7 @@ import type { Task } from '@/domain/task/task';
 import { collectIds } from '@/utils/records';
 import { type ScheduledReminder, toScheduledReminder } from './scheduledReminder';
 
-export interface SyncContext {
+interface SyncContext {
   scheduler: ReminderScheduler;
   isPermitted: boolean;
   /** By notification ID. Updated after each successful call, so a failed call is retried later. */
