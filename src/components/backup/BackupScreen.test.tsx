@@ -48,7 +48,7 @@ describe('Back up', () => {
     expect(device.fileExchange.sharedFiles).toEqual([]);
   });
 
-  it('reports a photo that it left out', async () => {
+  it('reports an omitted photo', async () => {
     const { device } = await renderBackup();
     device.files.contents.delete('document/photos/photo-1.jpg');
 

@@ -43,7 +43,7 @@ it('shows the contents of the backup beside the records that it will replace', a
   expect(screen.getByText(/all records of Big Blue and The Truck/)).toBeVisible();
 });
 
-it('keeps the present records if the confirmation is cancelled', async () => {
+it('keeps the existing records if the confirmation is cancelled', async () => {
   const { answerDialog, device, getGarage } = await openBackup(minimalBackup, FULL_GARAGE);
 
   await pressButton('Restore this backup');
@@ -63,7 +63,7 @@ it('replaces records, settings, photos and the snapshot after the confirmation',
   expect([...device.files.contents.keys()]).toEqual(['document/snapshots/1.json']);
 });
 
-it('adds a handed-over rig and keeps the present rigs and settings', async () => {
+it('adds a handed-over rig and keeps the existing rigs and settings', async () => {
   const { getGarage } = await openBackup({ ...minimalBackup, scope: 'rig' }, FULL_GARAGE);
 
   await pressButton('Add to my garage');
@@ -74,7 +74,7 @@ it('adds a handed-over rig and keeps the present rigs and settings', async () =>
   });
 });
 
-it('names the cause of a refusal and offers no restore', async () => {
+it('shows why a file is rejected and offers no restore', async () => {
   await openBackup({ ...minimalBackup, version: 2 });
 
   expect(screen.getByRole('alert')).toHaveTextContent(/made by a newer version of Chockbook/);

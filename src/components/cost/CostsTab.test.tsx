@@ -59,7 +59,7 @@ it('selects a year by its bar', async () => {
   expect(screen.getByRole('button', { name: 'Engine, $120.00' })).toBeOnTheScreen();
 });
 
-it('says that a year has no costs', async () => {
+it('shows a message for a year without costs', async () => {
   await renderCostsTab();
 
   await pressElement('radio', '2025, $0.00');

@@ -148,14 +148,14 @@ it('imports each vehicle of a file into the rig with its name', async () => {
   ]);
 });
 
-it('explains a refused file and offers the picker again', async () => {
+it('shows why a file is rejected and offers the picker again', async () => {
   await openPreview('PK\u0003\u0004');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/CSV UTF-8/);
   expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
 });
 
-it('leads to Add rig when the garage is empty', async () => {
+it('navigates to Add rig when the garage is empty', async () => {
   const app = await renderApp({ url: '/csv/import' });
 
   await pressButton('Add rig');

@@ -40,7 +40,7 @@ describe('updating a trailer', () => {
     expect(screen.getByText('Fifth-wheel · 1,950 mi')).toBeOnTheScreen();
   });
 
-  it('takes a new total', async () => {
+  it('accepts a new total', async () => {
     await openSheet('cougar');
     await pressElement('radio', 'New total');
     await enterText('Distance towed', '1,900');
@@ -113,7 +113,7 @@ describe('updating a tow vehicle', () => {
     expect(screen.getByText('Fifth-wheel · 1,890 mi')).toBeOnTheScreen();
   });
 
-  it('clears the distance error once the odometer gives a distance', async () => {
+  it('clears the distance error once a distance is derived from the odometer', async () => {
     await enterTowedTrip('6,150');
     await pressButton('Save');
 

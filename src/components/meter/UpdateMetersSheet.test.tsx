@@ -39,7 +39,7 @@ async function submitValue(label: string, text: string) {
 }
 
 describe('Update meters', () => {
-  it('takes two taps plus the digits from the Garage', async () => {
+  it('saves a reading from the Garage in two taps plus the digits', async () => {
     await openSheet();
     expect(screen.getByLabelText('Odometer')).toHaveProp('autoFocus', true);
 

@@ -43,7 +43,7 @@ describe('permission', () => {
     expect(scheduler.pending).toHaveLength(1);
   });
 
-  it('says so when the system refuses a reminder', async () => {
+  it('shows a banner when the system refuses a reminder', async () => {
     await renderWithScheduler({ isRefusing: true });
 
     expect(screen.getByText(/didn’t accept some reminders/)).toBeOnTheScreen();
@@ -73,7 +73,7 @@ describe.each([
 });
 
 describe('hibernation', () => {
-  it('leads to the system switch after the first grant', async () => {
+  it('opens the system settings after the first grant', async () => {
     const app = await renderWithScheduler({
       hibernatesUnusedApps: true,
       permission: 'undetermined',

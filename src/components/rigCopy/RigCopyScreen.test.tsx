@@ -42,7 +42,7 @@ it('copies only the selected tasks and checklists, converting distances', async 
   expect(screen.getByRole('button', { name: 'Start Winterize' })).toBeOnTheScreen();
 });
 
-it('offers nothing on a second visit after everything was copied, and says why', async () => {
+it('lists each candidate as not copyable, with its reason, after everything is copied', async () => {
   await renderCopyScreen();
   await pressButton('Select all');
   await pressButton('Copy 2 tasks and 1 checklist');

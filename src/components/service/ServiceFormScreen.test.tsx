@@ -109,7 +109,7 @@ describe('readings', () => {
     expect(screen.queryByRole('button', { name: /^Still/ })).toBeNull();
   });
 
-  it('saves a typed, back-dated reading without a question', async () => {
+  it('saves a typed, back-dated reading without a confirmation', async () => {
     const app = await renderForm();
 
     await enterText('Odometer', '9,000');

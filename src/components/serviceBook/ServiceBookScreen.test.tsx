@@ -7,7 +7,7 @@ import { flushUpdates, pressButton, pressElement, setSwitch } from '@test/userAc
 
 const VIN = '1F66F5DY0K0A12345';
 
-function renderScreen() {
+function renderServiceBook() {
   const garage = buildGarage({
     rigs: [buildRig({ vin: VIN })],
     serviceEntries: [
@@ -23,7 +23,7 @@ it.each([
   ['Costs', '86.40'],
   ['VIN', VIN],
 ])('switching off %s excludes that value and the receipts', async (label, excludedText) => {
-  const { device } = await renderScreen();
+  const { device } = await renderServiceBook();
 
   await setSwitch(label, false);
   await pressButton('Share PDF');
@@ -34,7 +34,7 @@ it.each([
 });
 
 it('warns when receipts are switched on without costs', async () => {
-  await renderScreen();
+  await renderServiceBook();
 
   await setSwitch('Costs', false);
   await setSwitch('Receipt photos', true);
@@ -43,7 +43,7 @@ it('warns when receipts are switched on without costs', async () => {
 });
 
 it('counts and prints only the entries between the picked dates', async () => {
-  const app = await renderScreen();
+  const app = await renderServiceBook();
 
   await pressElement('radio', 'Pick dates');
   await app.pickDate('From', '2026-01-01');
@@ -54,7 +54,7 @@ it('counts and prints only the entries between the picked dates', async () => {
 });
 
 it('rejects a range that ends before it starts', async () => {
-  const app = await renderScreen();
+  const app = await renderServiceBook();
 
   await pressElement('radio', 'Pick dates');
   await app.pickDate('From', '2026-01-01');
@@ -65,7 +65,7 @@ it('rejects a range that ends before it starts', async () => {
 });
 
 it('offers Retry after a failure', async () => {
-  const { device } = await renderScreen();
+  const { device } = await renderServiceBook();
   jest.spyOn(device.pdfPrinter, 'printPdf').mockRejectedValueOnce(new Error('Render failed.'));
 
   await pressButton('Share PDF');
@@ -78,8 +78,8 @@ it('offers Retry after a failure', async () => {
 it.each([
   ['Cancel is pressed', () => pressButton('Cancel')],
   ['an option changes', () => setSwitch('Costs', false)],
-])('abandons a running print job when %s', async (_, interruptJob) => {
-  const { device } = await renderScreen();
+])('cancels a running print job when %s', async (_, interruptJob) => {
+  const { device } = await renderServiceBook();
   let resolvePrintJob = () => {};
   device.pdfPrinter.printPdf = () => new Promise((resolve) => (resolvePrintJob = resolve));
   await pressButton('Share PDF');
@@ -93,7 +93,7 @@ it.each([
 });
 
 it('shares the book and reports a missing photo', async () => {
-  const { device } = await renderScreen();
+  const { device } = await renderServiceBook();
   await device.files.deleteFile(toDocumentLocation('photos/photo-1.jpg'));
 
   await pressButton('Share PDF');
@@ -103,7 +103,7 @@ it('shares the book and reports a missing photo', async () => {
 });
 
 it('links to the hand-over screen', async () => {
-  const app = await renderScreen();
+  const app = await renderServiceBook();
 
   await pressButton(/^Hand over to a buyer/);
 

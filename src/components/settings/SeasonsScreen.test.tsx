@@ -64,11 +64,14 @@ it('saves once on a double tap', async () => {
 it.each([
   ['Keep editing', '/settings/seasons'],
   ['Discard', '/settings'],
-])('asks before closing a changed form, and "%s" leads to %s', async (answer, expectedPathname) => {
-  const app = await renderChangedForm();
+])(
+  'asks before closing a changed form, and "%s" results in %s',
+  async (answer, expectedPathname) => {
+    const app = await renderChangedForm();
 
-  await pressButton('Close');
-  await app.answerDialog(answer);
+    await pressButton('Close');
+    await app.answerDialog(answer);
 
-  expect(app.getPathname()).toBe(expectedPathname);
-});
+    expect(app.getPathname()).toBe(expectedPathname);
+  },
+);

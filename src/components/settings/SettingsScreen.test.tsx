@@ -17,7 +17,7 @@ it.each([
   expect((await restartApp(device)).getGarage().settings).toMatchObject(expected);
 });
 
-it('moves pending reminders to a new reminder hour', async () => {
+it('reschedules pending reminders to a new reminder hour', async () => {
   const garage = buildGarage({ tasks: [buildTask({ fixedDueDate: '2026-12-01' })] });
   const { device } = await renderApp({ garage, url: '/settings' });
 

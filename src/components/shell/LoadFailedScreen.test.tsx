@@ -24,7 +24,7 @@ async function createDeviceWithSnapshot() {
 }
 
 describe.each(Object.entries(STORE_FAULTS))('after %s', (_, injectFault) => {
-  it('offers Retry and leaves every stored value and file untouched', async () => {
+  it('offers Retry and leaves every stored value and file unchanged', async () => {
     const device = await createDeviceWithSnapshot();
     injectFault(device);
     const expectedValues = new Map(device.storage.values);
@@ -77,7 +77,7 @@ it('offers recovery again after a failed recovery', async () => {
   expect(screen.getByRole('button', { name: RECOVER_LABEL })).toBeVisible();
 });
 
-it('leads to Restore through an empty garage if there is no snapshot', async () => {
+it('resets to an empty garage that offers Restore if there is no snapshot', async () => {
   const device = createFakeDevice();
   device.storage.values.set('manifest', '{');
   const { answerDialog } = await renderApp({ device });

@@ -46,7 +46,7 @@ it('lists only the services that link the task', async () => {
   expect(screen.queryByRole('button', { name: /^Wipers,/ })).not.toBeOnTheScreen();
 });
 
-it('skips the season after saying how the due date moves', async () => {
+it('skips the season after a confirmation that states both due dates', async () => {
   const app = await renderDetail();
 
   await pressButton('Skip this season');

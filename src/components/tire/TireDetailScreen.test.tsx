@@ -94,7 +94,7 @@ it('restores a removed tire', async () => {
   expect(app.getGarage().tires).toEqual(TIRES);
 });
 
-it('deletes a tire with its readings after saying what goes', async () => {
+it('deletes a tire with its readings after a confirmation that counts them', async () => {
   const app = await renderDetail();
 
   await pressButton('Delete tire');

@@ -50,7 +50,7 @@ describe('Add tire', () => {
     expect(screen.queryByText(/^Enter the DOT code/)).not.toBeOnTheScreen();
   });
 
-  it('closes the untouched next form without a confirmation', async () => {
+  it('closes the unmodified next form without a confirmation', async () => {
     const app = await renderFilledForm();
     await pressButton('Save and add another');
 
@@ -82,7 +82,7 @@ describe('Log pressure', () => {
     return app;
   }
 
-  it('skips a blank tire and shows the warning of the other in words', async () => {
+  it('skips a blank tire and shows the warning of the other as text', async () => {
     await renderPressureForm();
 
     await enterText('Front right', '75');
@@ -97,7 +97,7 @@ describe('Log pressure', () => {
     ).toBeOnTheScreen();
   });
 
-  it('applies one hot switch to every tire', async () => {
+  it('applies the "Measured cold" switch to every tire', async () => {
     const app = await renderPressureForm();
 
     await setSwitch('Measured cold', false);
@@ -111,7 +111,7 @@ describe('Log pressure', () => {
     ]);
   });
 
-  it('takes and shows kPa', async () => {
+  it('accepts and shows kPa', async () => {
     await renderPressureForm(buildSettings({ pressureUnit: 'kpa' }));
 
     await enterText('Front left', '550');

@@ -44,7 +44,7 @@ it('lists the tasks of every rig by status, then by month', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says where on the trip each task comes due', async () => {
+it('shows where on the trip each task comes due', async () => {
   await renderTripPlan();
 
   expect(
@@ -82,7 +82,7 @@ it('marks an invalid distance and plans with the other fields', async () => {
   expect(screen.getByText('On Aug 1')).toBeOnTheScreen();
 });
 
-it('does not call a rig ready when the plan is empty', async () => {
+it('shows no readiness claim when the plan is empty', async () => {
   await renderTripPlan(
     buildGarage({
       tasks: [buildTask({ fixedDueDate: '2030-01-01' })],
