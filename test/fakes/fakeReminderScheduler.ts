@@ -10,8 +10,6 @@ export type FakeNotification = Reminder & { notificationId: string };
 export class FakeReminderScheduler implements ReminderScheduler {
   hibernatesUnusedApps = false;
   permission: NotificationPermission = 'granted';
-  /** The user's answer to the system's permission prompt. */
-  promptAnswer: NotificationPermission = 'granted';
   isRefusing = false;
   pending: FakeNotification[] = [];
   fired: FakeNotification[] = [];
@@ -53,7 +51,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
   }
 
   async requestPermission(): Promise<NotificationPermission> {
-    if (this.permission === 'undetermined') this.permission = this.promptAnswer;
+    if (this.permission === 'undetermined') this.permission = 'granted';
     return this.permission;
   }
 
