@@ -1,14 +1,14 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import type { Garage } from '@/domain/garage';
 import type { Task } from '@/domain/task/task';
 import { type CommitOrigin, createGarageStore } from '@/lib/garageStore';
 import { createReminderService } from '@/lib/reminders/reminderService';
 import { buildGarage, buildMeterReading, buildTextContext } from './builders';
-import { createFakeDevice } from './fakes/fakeDevice';
+import { createFakeDevice, type FakeDevice } from './fakes/fakeDevice';
 import { storeGarage } from './storeGarage';
 
-export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
-
-async function startService(device: ReturnType<typeof createFakeDevice>) {
+async function startService(device: FakeDevice) {
   const store = createGarageStore(device);
   const service = createReminderService(device, store, buildTextContext().formatter);
   const stopSync = service.startSync();

@@ -4,12 +4,13 @@ import { listTaskStatuses } from '@/domain/task/taskStatus';
 import { listTireStatuses } from '@/domain/tire/tireStatus';
 import { readBackup } from '@/lib/backup/readBackup';
 import { toCalendarDate } from '@/utils/calendarDate';
-import { createFormatter, type Locale } from '@/utils/formatter';
+import { createFormatter } from '@/utils/formatter';
+import type { InspectOptions } from './inspectOptions';
 
 /** Reads `bytes` with the app's backup reader and returns what the app would show at `now`. */
 export async function inspectBackup(
   bytes: Uint8Array,
-  { now, locale }: { now: Date; locale: Locale },
+  { now, locale }: InspectOptions,
 ): Promise<object> {
   const { scope, exportedAt, garage } = await readBackup({
     byteCount: bytes.length,

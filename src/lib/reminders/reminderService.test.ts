@@ -1,6 +1,8 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { toLocalDate } from '@/utils/calendarDate';
 import { buildRig, buildSettings, buildTask, buildTire } from '@test/builders';
-import { flushPromises, startWithTasks } from '@test/reminderHarness';
+import { startWithTasks } from '@test/reminderHarness';
 
 const dateTask = buildTask({
   id: 'date-task',
