@@ -1,6 +1,6 @@
+import { getDecidingCadence } from '@test/getDecidingCadence';
 import type { Garage } from '@/domain/garage';
-import { listTaskStatuses } from '@/domain/task/taskStatus';
-import { buildGarage, buildMeterReading, buildTask, TODAY } from '@test/builders';
+import { buildGarage, buildMeterReading, buildTask } from '@test/builders';
 import { deleteReading, saveReading } from './readingChanges';
 
 const task = buildTask({
@@ -17,14 +17,10 @@ function saveOdometer(source: Garage, id: string, odometer: number): Garage {
   return saveReading(source, buildMeterReading({ id, odometer }), { odometer: 'replacement' });
 }
 
-function getMeterCadence(source: Garage) {
-  return listTaskStatuses(source, TODAY)[0]?.cadences[0];
-}
-
 const replacedGarage = saveOdometer(garage, 'first', 0);
 
 it('keeps the remaining distance: due at 90,000 with 88,000 replaced by 0 is due at 2,000', () => {
-  expect(getMeterCadence(replacedGarage)).toMatchObject({ dueReading: 2000 });
+  expect(getDecidingCadence(replacedGarage)).toMatchObject({ dueReading: 2000 });
   expect(replacedGarage.tasks).toMatchObject([
     { lastDoneMeter: 0, meterOffset: 3000, baselineServiceId: null },
   ]);
@@ -40,7 +36,7 @@ it('records the final value of the old meter on the new reading', () => {
 it('keeps an overdue task overdue by the same distance', () => {
   const overdueGarage = { ...garage, tasks: [{ ...task, lastDoneMeter: 82_000 }] };
 
-  expect(getMeterCadence(saveOdometer(overdueGarage, 'first', 0))).toMatchObject({
+  expect(getDecidingCadence(saveOdometer(overdueGarage, 'first', 0))).toMatchObject({
     status: 'overdue',
     remainingValue: -1000,
   });
@@ -49,7 +45,7 @@ it('keeps an overdue task overdue by the same distance', () => {
 it('accumulates the distance over two replacements', () => {
   const drivenGarage = saveOdometer(replacedGarage, 'second', 500);
 
-  expect(getMeterCadence(saveOdometer(drivenGarage, 'third', 10))).toMatchObject({
+  expect(getDecidingCadence(saveOdometer(drivenGarage, 'third', 10))).toMatchObject({
     dueReading: 1510,
   });
 });
@@ -65,7 +61,7 @@ it('leaves tasks of another meter, of another rig or with no baseline unchanged'
 });
 
 it('moves the baselines when the first reading of the new meter is corrected', () => {
-  expect(getMeterCadence(saveOdometer(replacedGarage, 'first', 12))).toMatchObject({
+  expect(getDecidingCadence(saveOdometer(replacedGarage, 'first', 12))).toMatchObject({
     dueReading: 2012,
   });
 });
@@ -75,7 +71,7 @@ it.each([88_000, 88_100])(
   (odometer) => {
     const result = saveOdometer(replacedGarage, 'first', odometer);
 
-    expect(getMeterCadence(result)).toMatchObject({ dueReading: 90_000 });
+    expect(getDecidingCadence(result)).toMatchObject({ dueReading: 90_000 });
     expect(result.meterReadings[1]).toMatchObject({ replacedOdometer: null });
   },
 );
@@ -90,13 +86,13 @@ it('moves the replacement to the next reading when its first reading is deleted'
   const result = deleteReading(saveOdometer(replacedGarage, 'second', 500), 'first');
 
   expect(result.meterReadings[1]).toMatchObject({ odometer: 500, replacedOdometer: 88_000 });
-  expect(getMeterCadence(result)).toMatchObject({ dueReading: 2000 });
+  expect(getDecidingCadence(result)).toMatchObject({ dueReading: 2000 });
 });
 
 it('reverts a deleted replacement if the next reading follows the old meter', () => {
   const result = deleteReading(saveOdometer(replacedGarage, 'second', 88_500), 'first');
 
-  expect(getMeterCadence(result)).toMatchObject({ dueReading: 90_000 });
+  expect(getDecidingCadence(result)).toMatchObject({ dueReading: 90_000 });
 });
 
 it('keeps the offset of the first replacement when the second is reverted', () => {
@@ -119,7 +115,7 @@ it('keeps the replacement when its first reading was a mistake', () => {
 
   const result = saveReading(saveOdometer(garage, 'first', 120), input, { odometer: 'mistake' });
 
-  expect(getMeterCadence(result)).toMatchObject({ dueReading: 2012 });
+  expect(getDecidingCadence(result)).toMatchObject({ dueReading: 2012 });
 });
 
 it('records no replacement for a jump', () => {

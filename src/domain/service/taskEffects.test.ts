@@ -1,8 +1,8 @@
 import { buildGarage, buildMeterReading, buildTask, TODAY } from '@test/builders';
+import { getDecidingCadence } from '@test/getDecidingCadence';
 import { editService, logService } from '@test/serviceChanges';
 import { saveReading } from '@/domain/meter/readingChanges';
 import type { Task } from '@/domain/task/task';
-import { listTaskStatuses } from '@/domain/task/taskStatus';
 
 const METER_TASK = { meterInterval: 5000, lastDoneMeter: 40_000, lastDoneDate: '2025-08-01' };
 const FALL_TASK: Partial<Task> = {
@@ -13,7 +13,6 @@ const FALL_TASK: Partial<Task> = {
 };
 
 const buildTaskGarage = (fields: Partial<Task>) => buildGarage({ tasks: [buildTask(fields)] });
-const getCadence = (garage) => listTaskStatuses(garage, TODAY)[0].cadences[0];
 
 describe('a new service', () => {
   it('resets every cadence and the meter offset', () => {
@@ -62,7 +61,7 @@ describe('a new service', () => {
     const garage = logService(buildTaskGarage(FALL_TASK), { date });
 
     expect(garage.tasks[0].lastSeasonDone).toBe(expectedSeason);
-    expect(getCadence(garage)).toMatchObject({ dueDate: expectedDueDate });
+    expect(getDecidingCadence(garage)).toMatchObject({ dueDate: expectedDueDate });
   });
 
   it('does not undo a skip, nor does an edit of it', () => {
@@ -83,7 +82,7 @@ describe('a new service', () => {
 
     const logged = logService(replaced, { date: '2026-04-01', odometer: 87_000 });
 
-    expect(getCadence(logged)).toMatchObject({ dueReading: 4000 });
+    expect(getDecidingCadence(logged)).toMatchObject({ dueReading: 4000 });
   });
 });
 
@@ -142,7 +141,7 @@ describe('a set due date', () => {
     );
 
   it('is replaced by the interval, counted from the service date', () => {
-    expect(getCadence(completeTask({ dateInterval: 12 }, null))).toMatchObject({
+    expect(getDecidingCadence(completeTask({ dateInterval: 12 }, null))).toMatchObject({
       dueDate: '2027-06-15',
     });
   });

@@ -1,20 +1,15 @@
-import type { Garage } from '@/domain/garage';
+import { getDecidingCadence } from '@test/getDecidingCadence';
 import { DEFAULT_START_MONTHS } from '@/domain/settings/settings';
 import { updateSettings } from '@/domain/settings/settingsChanges';
 import { buildGarage, buildTask, TODAY } from '@test/builders';
 import { getSeasonDone } from './seasonCadence';
 import type { Task } from './task';
 import { skipSeason } from './taskChanges';
-import { listTaskStatuses } from './taskStatus';
 
 const fallTask = buildTask({ seasons: ['fall'], seasonLeadDays: 7, lastSeasonDone: '2025-fall' });
 
 function buildFallGarage(fields: Partial<Task> = {}) {
   return buildGarage({ tasks: [{ ...fallTask, ...fields }] });
-}
-
-function getCadence(garage: Garage, today: string) {
-  return listTaskStatuses(garage, today)[0]?.cadences[0];
 }
 
 it.each([
@@ -24,7 +19,10 @@ it.each([
   ['2026-09-02', 'overdue'],
   ['2027-01-10', 'overdue'],
 ])('evaluates a fall task last done in 2025 on %s as %s', (today, status) => {
-  expect(getCadence(buildFallGarage(), today)).toMatchObject({ status, dueDate: '2026-09-01' });
+  expect(getDecidingCadence(buildFallGarage(), today)).toMatchObject({
+    status,
+    dueDate: '2026-09-01',
+  });
 });
 
 it.each([
@@ -38,17 +36,21 @@ it.each([
   const lastSeasonDone = getSeasonDone(fallTask, doneDate, DEFAULT_START_MONTHS.north);
 
   expect(lastSeasonDone).toBe(expectedSeason);
-  expect(getCadence(buildFallGarage({ lastSeasonDone }), doneDate)).toMatchObject({ dueDate });
+  expect(getDecidingCadence(buildFallGarage({ lastSeasonDone }), doneDate)).toMatchObject({
+    dueDate,
+  });
 });
 
 it('treats a blank lead as 0', () => {
-  expect(getCadence(buildFallGarage({ seasonLeadDays: null }), '2026-08-31')?.status).toBe('ok');
+  expect(getDecidingCadence(buildFallGarage({ seasonLeadDays: null }), '2026-08-31')?.status).toBe(
+    'ok',
+  );
 });
 
 it('is due in the first selected season after the last one done', () => {
   const garage = buildFallGarage({ seasons: ['fall', 'spring'] });
 
-  expect(getCadence(garage, TODAY)).toMatchObject({ dueDate: '2026-03-01' });
+  expect(getDecidingCadence(garage, TODAY)).toMatchObject({ dueDate: '2026-03-01' });
 });
 
 it.each([
@@ -61,7 +63,7 @@ it.each([
   (createdAt, today, status, dueDate) => {
     const garage = buildFallGarage({ lastSeasonDone: null, createdAt });
 
-    expect(getCadence(garage, today)).toMatchObject({ status, dueDate });
+    expect(getDecidingCadence(garage, today)).toMatchObject({ status, dueDate });
   },
 );
 
@@ -75,7 +77,7 @@ it.each([
     const garage = skipSeason(buildFallGarage(), fallTask.id, today);
 
     expect(garage).toEqual(buildFallGarage({ lastSeasonDone }));
-    expect(getCadence(garage, today)).toMatchObject({ status: 'ok', dueDate });
+    expect(getDecidingCadence(garage, today)).toMatchObject({ status: 'ok', dueDate });
   },
 );
 
