@@ -15,7 +15,7 @@ it('reports the statuses, reminders, tires and totals of a backup', async () => 
   });
 });
 
-it('refuses a file that Restore would refuse', async () => {
+it('rejects a file that fails the integrity check', async () => {
   const bytes = encodeJson({ ...minimalBackup, tires: [] });
 
   await expect(inspectBackup(bytes, OPTIONS)).rejects.toThrow(UserFacingError);

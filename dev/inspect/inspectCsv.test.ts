@@ -35,8 +35,8 @@ const RESAVED_FORMS: Record<string, (text: string) => string> = {
   'quotes after a space': (text) => resaveText(text, { delimiter: ', ', quotes: true }),
   'upper case': (text) => text.toUpperCase(),
   'lower case': (text) => text.toLowerCase(),
-  'CR line ends': (text) => text.replace(/\r?\n/g, '\r'),
-  'mixed line ends': (text) => text.replace(/\r?\n/g, '\r\n').replace('\r\n', '\n'),
+  'CR line endings': (text) => text.replace(/\r?\n/g, '\r'),
+  'mixed line endings': (text) => text.replace(/\r?\n/g, '\r\n').replace('\r\n', '\n'),
   'title rows': (text) => `Service, repairs and costs\nExported,2026-01-02\n\n${text}`,
   'a sep= line': (text) => `sep=;\n${resaveText(text, { delimiter: ';' })}`,
   'month names': (text) =>
@@ -81,9 +81,12 @@ it.each([
 it.each([
   [US_LOCALE, '2024-01-05'],
   [GERMAN_LOCALE, '2024-05-01'],
-])('answers an ambiguous date order from the locale and says so (%#)', async (locale, date) => {
-  const report = await inspectText('Date,Work,Cost\n1/5/2024,Wipers,10', locale);
+])(
+  'resolves an ambiguous date order from the locale and adds a notice (%#)',
+  async (locale, date) => {
+    const report = await inspectText('Date,Work,Cost\n1/5/2024,Wipers,10', locale);
 
-  expect(report.entries).toMatchObject([{ date }]);
-  expect(report.notices).toEqual([expect.stringContaining('The date order is ambiguous')]);
-});
+    expect(report.entries).toMatchObject([{ date }]);
+    expect(report.notices).toEqual([expect.stringContaining('The date order is ambiguous')]);
+  },
+);

@@ -18,7 +18,7 @@ interface CsvReport {
   errors: RowError[];
   skippedRowCount: number;
   layout: string;
-  /** What the import screen would point out or ask. */
+  /** The notices and questions of the import screen. */
   notices: string[];
 }
 

@@ -7,7 +7,7 @@ const MARGIN = 48;
 const LINE_HEIGHT = 56;
 const DIVIDER = '-'.repeat(28);
 
-/** Draws a till receipt for each receipt photo of `garage`. */
+/** Draws a sales receipt for each receipt photo of `garage`. */
 export async function writeSampleReceipts(files: BrowserFileStore, garage: Garage): Promise<void> {
   for (const { serviceId, fileUri, width, height } of garage.receiptPhotos) {
     const { shop, date, description, costCents, currency } = getById(

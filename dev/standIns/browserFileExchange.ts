@@ -2,7 +2,7 @@ import type { FileExchange } from '@/device/fileExchange';
 import type { BrowserFileStore } from './browserFileStore';
 import { chooseFiles } from './chooseFiles';
 
-/** A download stands in for the share sheet. */
+/** A download replaces the share sheet. */
 export function createBrowserFileExchange(files: BrowserFileStore): FileExchange {
   return {
     async pickFile(destination) {

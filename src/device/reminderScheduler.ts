@@ -8,7 +8,7 @@ export interface ReminderScheduler {
   hibernatesUnusedApps: boolean;
   /**
    * Schedules `reminder`, replacing any pending one for the same target; a `fireAt` that is not in
-   * the future fires at once. Resolves to the notification ID, or to `null` if the system refuses.
+   * the future fires immediately. Resolves to the notification ID, or to `null` on failure.
    */
   schedule(reminder: Reminder): Promise<string | null>;
   cancel(notificationId: string): Promise<void>;

@@ -30,7 +30,7 @@ it('keeps the previous state when the write fails', async () => {
   expect(store.getGarage().rigs).toEqual([]);
 });
 
-it('refuses a record that the next load would reject', async () => {
+it('rejects a record that the next load would reject', async () => {
   const { store, device } = await createLoadedStore();
 
   await expect(store.commitChange(addRig({ ...buildRig(), odometer: NaN }))).rejects.toThrow();
@@ -38,7 +38,7 @@ it('refuses a record that the next load would reject', async () => {
   expect(device.storage.values.size).toBe(0);
 });
 
-it('refuses settings that the next load would reject', async () => {
+it('rejects settings that the next load would reject', async () => {
   const { store } = await createLoadedStore();
   const settings = buildSettings({ reminderHour: 24 });
 
@@ -47,7 +47,7 @@ it('refuses settings that the next load would reject', async () => {
   );
 });
 
-it('refuses a commit after a failed load', async () => {
+it('rejects a commit after a failed load', async () => {
   const device = createFakeDevice();
   device.storage.values.set('manifest', '{');
   const { store } = await createLoadedStore(device);
@@ -65,7 +65,7 @@ it('loads every value of the version 1 store fixture', async () => {
   expect(store.getGarage()).toMatchObject(expectedGarage);
 });
 
-it('ignores a recovery that is queued behind a successful retry', async () => {
+it('ignores a recovery that is queued after a successful retry', async () => {
   const device = createFakeDevice();
   await storeGarage(device, buildGarage());
   device.faults.failAtCall(0);

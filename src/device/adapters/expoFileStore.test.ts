@@ -46,7 +46,7 @@ it('moves a file into a directory that does not exist yet', async () => {
   expect(await files.getByteCount(source)).toBeNull();
 });
 
-it('refuses to move onto an existing file', async () => {
+it('rejects a move onto an existing file', async () => {
   await files.writeText(file, 'present');
   await files.writeText(nestedFile, 'restored');
 

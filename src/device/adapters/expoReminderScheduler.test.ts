@@ -71,7 +71,7 @@ it('uses a channel trigger for a fireAt that is not in the future', async () => 
   });
 });
 
-it('resolves to null when the system refuses', async () => {
+it('resolves to null when the system rejects the request', async () => {
   library.scheduleNotificationAsync.mockRejectedValueOnce(new InjectedError('Too many alarms.'));
 
   expect(await createExpoReminderScheduler().schedule(REMINDER)).toBeNull();

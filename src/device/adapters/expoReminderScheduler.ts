@@ -36,7 +36,7 @@ async function getPermission(): Promise<NotificationPermission> {
   return toPermission(await Notifications.getPermissionsAsync());
 }
 
-/** Android drops a date trigger in the past and iOS rejects it. A channel trigger fires at once. */
+/** Android drops a date trigger in the past and iOS rejects it. A channel trigger fires immediately. */
 function createTrigger(fireAt: Date): Notifications.NotificationTriggerInput {
   if (fireAt.getTime() <= Date.now()) return { channelId: CHANNEL_ID };
   return {

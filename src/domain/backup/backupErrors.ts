@@ -17,7 +17,7 @@ export function getRecordLabel(collectionName: CollectionName): string {
   return RECORD_LABELS[collectionName];
 }
 
-/** Names a record by its one-based position in the file: "service 12". */
+/** Names a record by its one-based index: "service 12". */
 export function describeRecord(collectionName: CollectionName, index: number): string {
   return `${getRecordLabel(collectionName)} ${index + 1}`;
 }

@@ -13,7 +13,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 8000;
 
 /**
- * Rewrites three things that would make papaparse merge or split cells: mixed line ends, a space
+ * Rewrites three things that would make papaparse merge or split cells: mixed line endings, a space
  * before an opening quote, and a field that starts with a quote but is not enclosed in quotes.
  */
 function normalizeSyntax(text: string, delimiter: string): string {

@@ -31,7 +31,7 @@ export function isCostHeader(header: string): boolean {
   return isCostRole(role) || role === 'parts' || role === 'description';
 }
 
-/** Settles ambiguous headers: "Parts" or "Repairs" may hold amounts, "Paid" may not. */
+/** Resolves ambiguous headers: "Parts" or "Repairs" may hold amounts, "Paid" may not. */
 function refineRole(role: ColumnRole, cells: string[], headerRoles: ColumnRole[]): ColumnRole {
   if (cells.length === 0) return role;
   const amounts = cells.filter(isAmount);

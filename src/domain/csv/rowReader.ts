@@ -37,10 +37,10 @@ const DEFAULT_DESCRIPTION = 'Service';
 /** Two adjacent cells that were one number, such as $1,212.35 without quotes. */
 const SPLIT_NUMBER = /^\D*[\d.]+,\d{2,3}(\.\d+)?$/;
 
-/** Two stray quotes enclose the rows between them in one cell. */
+/** Two unescaped quotes enclose the rows between them in one cell. */
 function containsRow(cell: string): boolean {
-  const [, ...furtherLines] = cell.split('\n');
-  return furtherLines.some((line) => {
+  const [, ...subsequentLines] = cell.split('\n');
+  return subsequentLines.some((line) => {
     const fields = line.split(/[,;\t|]/);
     return fields.length > 1 && fields.some(isDateCell);
   });

@@ -52,7 +52,7 @@ it.each(['.', ','])('imports every field back unchanged with decimal mark "%s"',
   ),
 );
 
-it('writes a byte order mark, CRLF line ends and the oldest entry first', () => {
+it('writes a byte order mark, CRLF line endings and the oldest entry first', () => {
   const entries = [
     buildServiceEntry({ odometer: 44_600.5, costCents: 8640, doneBy: 'shop', shop: 'Valley RV' }),
     buildServiceEntry({ date: '2024-04-05', system: 'roof_seals', description: 'Reseal' }),
@@ -76,7 +76,7 @@ it.each(['=1+1', '+1', '-5 °F', '@shop', ' =1', '=1\n2'])('escapes the formula 
   expect(formatServiceLogCsv(RIGS, [buildServiceEntry({ notes })], '.')).toContain(`"'${notes}"`);
 });
 
-it('keeps two rigs with one name apart', async () => {
+it('distinguishes two rigs with the same name', async () => {
   const rigs = [buildRig(), buildRig({ id: 'rig-2' })];
   const entries = rigs.map((rig) => buildServiceEntry({ rigId: rig.id }));
 

@@ -95,7 +95,7 @@ describe('meter reading reminders', () => {
     );
   });
 
-  it('ignores readings of a meter that no task runs on', () => {
+  it('ignores readings of a meter that no task uses', () => {
     const fields = {
       rigs: [buildRig({ hasGenerator: true })],
       tasks: [meterTask],
@@ -105,7 +105,7 @@ describe('meter reading reminders', () => {
     expect(getFireDates(getPlan(fields, '2026-10-20'))[0]).toBe('2026-10-31');
   });
 
-  it('counts from the later reading if tasks run on both meters', () => {
+  it('counts from the later reading if tasks use both meters', () => {
     const fields = {
       rigs: [buildRig({ hasGenerator: true })],
       tasks: [meterTask, { ...meterTask, meterKind: 'genHours' }],

@@ -23,7 +23,7 @@ import {
 /** iOS keeps 64 pending notifications. The remainder is reserved for immediate ones. */
 const MAX_PENDING_COUNT = 60;
 const STALE_READING_DAYS = 30;
-/** Scheduled ahead, because the app may stay closed. */
+/** Scheduled in advance, because the app may stay closed. */
 const METER_READING_REMINDER_COUNT = 4;
 
 function planTaskReminders(garage: Garage, now: Date, formatter: Formatter): Reminder[] {
@@ -50,7 +50,7 @@ function planTaskReminders(garage: Garage, now: Date, formatter: Formatter): Rem
     }));
 }
 
-/** Returns the date of the latest reading of a meter that an active task of `rig` runs on. */
+/** Returns the date of the latest reading of a meter that an active task of `rig` uses. */
 function findTrackedMeterDate(
   { tasks, meterReadings }: Garage,
   rig: Rig,

@@ -12,7 +12,7 @@ export function describeTrailerUnlink(rigs: readonly Rig[], towVehicleId: string
   return names && `${names} will no longer have a tow vehicle.`;
 }
 
-/** Says that correcting a vehicle's reading changes no trailer. Empty if it has no trailer. */
+/** States that correcting a vehicle's reading changes no trailer. Empty if it has no trailer. */
 export function describeUnchangedTrailers(rigs: readonly Rig[], towVehicleId: string): string {
   const names = formatTrailerNames(rigs, towVehicleId);
   return names && `Distance already added to ${names} doesn’t change.`;

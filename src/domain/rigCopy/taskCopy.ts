@@ -23,7 +23,7 @@ const EMPTY_METER_CADENCE = {
   meterLead: null,
 } satisfies Partial<Task>;
 
-/** Returns whether `task` runs on generator hours and `rig` has no generator. */
+/** Returns whether `task` uses generator hours and `rig` has no generator. */
 export function isMeterUnavailable(task: Task, rig: Rig): boolean {
   return hasMeterCadence(task) && task.meterKind === 'genHours' && !rig.hasGenerator;
 }

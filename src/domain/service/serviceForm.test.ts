@@ -104,7 +104,7 @@ describe('validation', () => {
       { taskIds: ['propane'], nextDueDates: { propane: TODAY } },
       ['nextDueDates'],
     ],
-    ['two fields at once', { cost: '12abc', taskIds: ['task-1'] }, ['cost', 'odometer']],
+    ['two invalid fields', { cost: '12abc', taskIds: ['task-1'] }, ['cost', 'odometer']],
   ])('rejects %s', (_, fields, expectedFieldNames) => {
     expect(parseForm(fields).error.issues.map(({ path }) => path[0])).toEqual(expectedFieldNames);
   });

@@ -87,7 +87,7 @@ export function createServiceFormSchema(
         validateValues(values, garage, today, (fieldName, message) =>
           addFieldIssue(context, fieldName, message),
         ),
-      // Also runs after an invalid number, so that the form shows every error at once.
+      // Also runs after an invalid number, so that the form shows every error together.
       { when: () => true },
     )
     .transform((values) => toServiceInput(values, garage));

@@ -25,7 +25,7 @@ export function listShops(entries: readonly ServiceEntry[]): string[] {
   return [...shopsByKey.values()];
 }
 
-/** Returns the first few of `shops` that complete `typedText`. */
+/** Returns up to `MAX_SHOP_COUNT` of `shops` that complete `typedText`. */
 export function suggestShops(shops: readonly string[], typedText: string): string[] {
   const query = toSearchText(typedText).trim();
   return shops

@@ -5,7 +5,7 @@ import { toCalendarDate } from '@/utils/calendarDate';
 import type { CadenceStatus } from './cadenceStatus';
 import type { TaskStatus } from './taskStatus';
 
-/** Says when `cadence` next notifies. Returns `null` if it has no notification ahead. */
+/** Describes the next notification of `cadence`. Returns `null` if there is none. */
 export function describeNextReminder(
   cadence: CadenceStatus,
   { task, rig }: TaskStatus,

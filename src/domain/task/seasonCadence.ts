@@ -29,7 +29,7 @@ export function getDueSeason(
 
 /**
  * Returns the `lastSeasonDone` for work on `doneDate`. Work inside a season's lead window counts
- * for that season; otherwise obeying the reminder would leave the task due.
+ * for that season; otherwise work prompted by the reminder would leave the task due.
  */
 export function getSeasonDone(
   task: Task,

@@ -22,7 +22,7 @@ export function describeBaseline(task: Task, rig: Rig, context: TextContext): st
   return joinParts([dateText, describeBaselineReading(task, rig, context)]) || 'Not recorded yet';
 }
 
-/** Says how a skip on `today` moves the season cadence of `task`. */
+/** Describes how a skip on `today` moves the season cadence of `task`. */
 export function describeSeasonSkip(
   task: Task,
   rig: Rig,

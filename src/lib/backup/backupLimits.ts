@@ -5,7 +5,7 @@ const MEGABYTE = 1_000_000;
 /** Space for the store's next revision and for the snapshot. */
 const RESERVED_BYTE_COUNT = 20 * MEGABYTE;
 
-/** The limits bound the reader's memory. A 20-year garage has about 6 MB of records. */
+/** These limits bound the reader's memory. A 20-year garage has about 6 MB of records. */
 const BACKUP_LIMITS = {
   fileByteCount: { maximum: 8000 * MEGABYTE, cause: 'it’s larger than 8 GB' },
   bufferedByteCount: {

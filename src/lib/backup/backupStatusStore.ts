@@ -44,7 +44,7 @@ export function createBackupStatusStore(
     state.setState((await storedStatus.readValue()) ?? {});
   }
 
-  /** Queues an update behind the load. `getFields` returns `null` to change nothing. */
+  /** Queues an update after the load. `getFields` returns `null` to change nothing. */
   function updateStatus(getFields: (status: BackupStatus) => Partial<BackupStatus> | null): void {
     mutex
       .runExclusive(async () => {

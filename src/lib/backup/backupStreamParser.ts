@@ -37,7 +37,7 @@ export function createBackupStreamParser(): BackupStreamParser {
     if ('format' in fields) checkFormat(fields);
   };
 
-  /** Key order is free, so damage can come before `format`. `rigs` then identifies the file. */
+  /** Key order is arbitrary, so invalid JSON can precede `format`. `rigs` then identifies the file. */
   const isRecognized = (): boolean => fields.format === BACKUP_FORMAT || 'rigs' in fields;
 
   return {

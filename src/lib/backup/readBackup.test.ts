@@ -66,17 +66,17 @@ it.each([
   '[{"format":"chockbook-backup"}]',
   '{"name":"package","version":3,"files":["dist"]}',
   '{"format":"other","rigs":[]}',
-])('refuses the foreign file %j', async (text) => {
+])('rejects the foreign file %j', async (text) => {
   await expect(readText(text)).rejects.toThrow(FOREIGN_MESSAGE);
 });
 
-it('refuses a file that is truncated at any offset after its format', async () => {
+it('rejects a file that is truncated at any offset after its format', async () => {
   for (let length = FULL_TEXT.indexOf(','); length < FULL_TEXT.length; length += 37) {
     await expect(readText(FULL_TEXT.slice(0, length))).rejects.toThrow('the file is cut off');
   }
 });
 
-it('refuses text after the top-level object', async () => {
+it('rejects text after the top-level object', async () => {
   await expect(readText(`${FULL_TEXT}{}`)).rejects.toThrow('isn’t valid JSON');
 });
 
@@ -102,7 +102,7 @@ it.each([
   ['receiptPhotos', { fileUri: 'photos/../a' }, 'receipt photo 1 has a photo path outside'],
   ['serviceEntries', { date: '2025-02-30' }, 'service 1 has a missing or invalid “date”'],
   ['serviceEntries', { costCents: -1 }, 'service 1 has a missing or invalid “costCents”'],
-] as const)('refuses a record of %s with %j', async (name, fields, expectedMessage) => {
+] as const)('rejects a record of %s with %j', async (name, fields, expectedMessage) => {
   const [firstRecord, ...otherRecords] = fullBackup[name];
   const result = readWithFields({ [name]: [{ ...firstRecord, ...fields }, ...otherRecords] });
 
@@ -117,11 +117,11 @@ it.each([
   [{ files: [{ path: '../snapshots/1.json', base64: 'AAAA' }] }, 'outside the photo folder'],
   [{ files: [{ path: 'photos/a.jpg', base64: 'AA!A' }] }, 'photo 1 can’t be read'],
   [{ files: Array(2).fill({ path: 'photos/a.jpg', base64: '' }) }, 'photo 2 has a duplicate path'],
-])('refuses the top-level fields %j: %s', async (fields, expectedMessage) => {
+])('rejects the top-level fields %j: %s', async (fields, expectedMessage) => {
   await expect(readWithFields(fields)).rejects.toThrow(expectedMessage);
 });
 
-it('refuses a file past the size limit without reading it', async () => {
+it('rejects a file over the size limit without reading it', async () => {
   const readBytes = jest.fn();
 
   await expect(readBackup({ byteCount: 9e9, readBytes })).rejects.toThrow('larger than 8 GB');

@@ -95,7 +95,7 @@ it('adds a handed-over rig with new photo paths and keeps the present photos', a
   expect(await readPhotos()).toEqual([rigPhoto, BACKUP_PHOTOS[0], receiptPhoto, BACKUP_PHOTOS[1]]);
 });
 
-it('refuses without reading the file if the disk is too full', async () => {
+it('rejects without reading the file if the disk is too full', async () => {
   const { device, restoreFile } = await createBackupHarness();
   device.files.availableByteCount = 1_000_000;
 
@@ -103,7 +103,7 @@ it('refuses without reading the file if the disk is too full', async () => {
   expect(device.faults.calls).not.toContain('readFile cache/backup.json');
 });
 
-it('leaves no file behind after a refusal', async () => {
+it('leaves no file after a rejection', async () => {
   const { device, restoreFile } = await createBackupHarness();
 
   await expect(restoreFile(BACKUP_FILES.garage.slice(0, -1))).rejects.toThrow('cut off');
@@ -145,7 +145,7 @@ describe.each(['garage', 'rig'] as const)('a restore with scope %s', (scope) => 
   }
 
   it.each(['failAtCall', 'crashAtCall'] as const)(
-    'is all or nothing under %s at every file and storage call',
+    'is atomic under %s at every file and storage call',
     async (faultMethod) => {
       const { callCount, previousState, state: restoredState } = await runRestore();
       const statuses = new Set<string>();

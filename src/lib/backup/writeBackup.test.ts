@@ -43,7 +43,7 @@ it('names a hand-over file after its rig, without reserved characters', async ()
   expect(location.path).toBe('temporary/id-1/Big Blue hand-over 2026-06-15.json');
 });
 
-it('refuses to start without enough disk space', async () => {
+it('rejects without enough disk space', async () => {
   const { device, exportFile } = await createBackupHarness(FULL_GARAGE);
   device.files.availableByteCount = 5_000_000;
 

@@ -47,7 +47,7 @@ async function listExistingPhotos(files: FileStore, paths: Set<string>): Promise
   return photos;
 }
 
-/** Applies the reader's size limits, so that the app writes no file that it would refuse. */
+/** Applies the reader's size limits, so that the app writes no file that it would reject. */
 function checkSize(files: FileStore, recordsText: string, photos: PhotoFile[]): void {
   const recordsByteCount = new TextEncoder().encode(recordsText).length;
   const entryByteCounts = photos.map((photo) => photo.entryByteCount);

@@ -20,7 +20,7 @@ it.each([
   [' \n,,\n', 'This file is empty.'],
   [HEADER, 'no records'],
   ['Dear Sam\nThe rig is sold', 'doesn’t look like a service log'],
-])('refuses %j with the cause', (text, message) => {
+])('rejects %j with the cause', (text, message) => {
   expect(() => readCsvBytes(Buffer.from(text))).toThrow(message);
 });
 
@@ -30,13 +30,13 @@ it('reads 20,000 rows', async () => {
   expect(totals).toEqual([{ currency: 'USD', costCents: 20_000 * 1000 }]);
 });
 
-it('refuses more than 50,000 rows', () => {
+it('rejects more than 50,000 rows', () => {
   const bytes = Buffer.from(HEADER + `\n${ROW}`.repeat(50_001));
 
   expect(() => readCsvBytes(bytes)).toThrow('more than 50,000 rows');
 });
 
-it('refuses an oversized file without reading it, and deletes the copy', async () => {
+it('rejects an oversized file without reading it, and deletes the copy', async () => {
   const device = createFakeDevice();
   device.fileExchange.fileToPick = { name: 'video.mov', bytes: new Uint8Array(21 * 1024 ** 2) };
 

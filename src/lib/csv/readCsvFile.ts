@@ -38,7 +38,7 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-/** Throws a `UserFacingError` that says how to fix a file that it refuses. */
+/** Throws a `UserFacingError` that describes how to fix a rejected file. */
 export function readCsvBytes(bytes: Uint8Array): CsvTable {
   checkByteCount(bytes.length);
   const isWorkbook = WORKBOOK_SIGNATURES.some((signature) =>

@@ -41,7 +41,7 @@ it('writes an addition only when the app leaves the foreground', async () => {
   expect(await readTaskIds()).toEqual(['new-task']);
 });
 
-it('writes at once after a deletion', async () => {
+it('writes immediately after a deletion', async () => {
   const { commitChange, readTaskIds } = await startUpdates(FULL_GARAGE);
 
   await commitChange((garage) => ({ ...garage, tasks: garage.tasks.slice(0, 1) }));
@@ -49,7 +49,7 @@ it('writes at once after a deletion', async () => {
   expect(await readTaskIds()).toEqual(['task-1']);
 });
 
-it('writes at once after an import', async () => {
+it('writes immediately after an import', async () => {
   const { commitChange, readTaskIds } = await startUpdates(buildGarage());
 
   await commitChange(addTask, 'import');

@@ -46,7 +46,7 @@ describe('planned reminders', () => {
     expect(scheduler.pending).toMatchObject([{ body: 'Due in 15 days · Aug 2, 2026' }]);
   });
 
-  it('cancels an outdated reminder even if its replacement is refused', async () => {
+  it('cancels an outdated reminder even if its replacement is rejected', async () => {
     const { scheduler, commitFields } = await startWithTasks(dateTask);
     scheduler.isRefusing = true;
 
@@ -55,7 +55,7 @@ describe('planned reminders', () => {
     expect(scheduler.pending).toEqual([]);
   });
 
-  it('reports a refusal at start of a reminder that was accepted before', async () => {
+  it('reports a failure to reschedule an accepted reminder at start', async () => {
     const { scheduler, restartService } = await startWithTasks(dateTask);
     scheduler.isRefusing = true;
 
@@ -93,7 +93,7 @@ describe('planned reminders', () => {
     expect(scheduler.pending).toEqual([]);
   });
 
-  it('retries a refused call after the next edit', async () => {
+  it('retries a rejected call after the next edit', async () => {
     const { scheduler, commitFields } = await startWithTasks();
     scheduler.isRefusing = true;
     await commitFields({ tasks: [dateTask] });
@@ -133,7 +133,7 @@ describe('after the permission is revoked', () => {
     expect(scheduler.mutationCount).toBe(0);
   });
 
-  it('reports the permission and no refusal', async () => {
+  it('reports the permission and no scheduling failure', async () => {
     const { state } = await restartWithoutPermission();
 
     expect(state.getState()).toEqual({ permission: 'denied', hasRefusal: false });
@@ -203,7 +203,7 @@ describe('meter reminders', () => {
     expect(app.getFiredBodies()).toEqual(['1,600 mi overdue · at 45,000 mi']);
   });
 
-  it('retries a refused notification at the next start', async () => {
+  it('retries a rejected notification at the next start', async () => {
     const app = await startWithTasks(meterTask);
     app.scheduler.isRefusing = true;
     await app.setOdometer(44_600);

@@ -45,7 +45,7 @@ it.each([
   });
 });
 
-it('asks with a row that reads differently when no value settles the order', async () => {
+it('asks with a row that reads differently when no value determines the order', async () => {
   expect((await previewDates(['5/5/2024', '3/4/2024'])).dateQuestion).toEqual({
     rowNumber: 3,
     cell: '3/4/2024',
@@ -72,7 +72,7 @@ it('does not ask whether the year comes first in a date with slashes', async () 
   expect((await previewDates(['24/03/14'])).dateQuestion).toBeNull();
 });
 
-it('ignores the selected order when a value settles it', async () => {
+it('ignores the selected order when a value determines it', async () => {
   expect((await previewDates(['4/25/2024'], 'dayFirst')).dates).toEqual(['2024-04-25']);
 });
 

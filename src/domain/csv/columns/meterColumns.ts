@@ -12,7 +12,7 @@ interface Distance {
   unit: DistanceUnit | null;
 }
 
-/** A table has several odometer columns if its blocks head them differently: "Miles", then "Km". */
+/** A table has several odometer columns if their headers differ between blocks: "Miles", then "Km". */
 export function createOdometerReader(table: CsvTable): (row: CsvRow) => Distance | null {
   const unitIndex = table.columnRoles.indexOf('distanceUnit');
   const columns = listColumnIndexes(table.columnRoles, 'odometer').map((columnIndex) => ({

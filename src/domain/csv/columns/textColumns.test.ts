@@ -12,7 +12,7 @@ it.each([
   ['Water heater anode', 'water_plumbing'],
   ['New toilet', 'water_plumbing'],
   ['Washed entire rig', 'other'],
-])('files "%s" under %s', async (description, system) => {
+])('classifies "%s" as %s', async (description, system) => {
   expect(await readEntry('Work', description)).toMatchObject({ system });
 });
 

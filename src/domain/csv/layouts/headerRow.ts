@@ -47,13 +47,13 @@ export function findHeaderRowIndex(allRows: readonly CsvRow[]): number {
   );
   if (roleCounts.some((count) => count >= MIN_HEADER_ROLE_COUNT)) return findMaxIndex(roleCounts);
 
-  // A header in unknown words is the row above the first record.
+  // An unrecognized header is the row above the first record.
   const recordIndex = rows.findIndex((row) => countValues(row) > 1 && row.cells.some(isDateCell));
   return countValues(rows[recordIndex - 1]) > 1 ? recordIndex - 1 : -1;
 }
 
-/** Returns whether `row` heads a further table below the one with `previousHeaders`. */
-export function isFurtherHeaderRow(row: CsvRow, previousHeaders: readonly string[]): boolean {
+/** Returns whether `row` is the header of another table below the one with `previousHeaders`. */
+export function isSubsequentHeaderRow(row: CsvRow, previousHeaders: readonly string[]): boolean {
   if (row.cells.some((cell) => NUMERIC_CELL.test(cell)) || !isDateHeaderRow(row)) return false;
   const previousKeys = ['date', ...previousHeaders.map(toKey).filter(Boolean)];
   return row.cells.some((cell) => previousKeys.includes(toKey(cell)));

@@ -18,7 +18,7 @@ describe('headers', () => {
     expect(readTable(`${header}\n2024-04-05,a,b,c`).columnRoles).toEqual(expectedRoles);
   });
 
-  it('passes over a title block that names a date', async () => {
+  it('skips a title block that names a date', async () => {
     const lines = [
       'Vehicle,Cougar,Date bought',
       'VIN,4YD123,',
@@ -50,7 +50,7 @@ describe('headers', () => {
     ]);
   });
 
-  it('does not take an undated record for a header', async () => {
+  it('does not classify an undated record as a header', async () => {
     const preview = await previewCsv([HEADER, 'date lost,Roof repair,', '2024-04-05,Wipers,10']);
 
     expect(preview).toMatchObject({
@@ -94,7 +94,7 @@ describe('cost columns', () => {
     expect(newEntries).toMatchObject([{ costCents }]);
   });
 
-  it('does not take a part number for a cost', async () => {
+  it('does not parse a part number as a cost', async () => {
     const { newEntries } = await previewCsv(['Date,Work,Parts,Cost', '2024-04-05,Filter,51372,']);
 
     expect(newEntries).toMatchObject([{ parts: '51372', costCents: 0 }]);
@@ -141,7 +141,7 @@ describe('rows', () => {
   });
 
   it.each(['5" hose', '"Big" repair', '"Unclosed quote'])(
-    'keeps the stray quote in %s from merging rows',
+    'does not merge rows at the unmatched quote in %s',
     async (description) => {
       const lines = [HEADER, `2024-04-05,${description},10`, '2024-04-06,"Fuse, 5 A",2'];
 
@@ -161,7 +161,7 @@ describe('rows', () => {
     },
   );
 
-  it('reports two stray quotes that enclose a row', async () => {
+  it('reports two unescaped quotes that enclose a row', async () => {
     const { errors } = await previewCsv([HEADER, '2024-04-05,"Tires,10', '2024-04-06,Hose 5",2']);
 
     expect(errors).toEqual([{ rowNumber: 2, message: expect.stringContaining('quotation mark') }]);

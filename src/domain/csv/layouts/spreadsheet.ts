@@ -8,7 +8,7 @@ import {
   toTableRow,
 } from '../csvTable';
 import { detectColumnRoles } from '../headerRoles';
-import { findHeaderRowIndex, isFurtherHeaderRow } from './headerRow';
+import { findHeaderRowIndex, isSubsequentHeaderRow } from './headerRow';
 import { mergeBlocks } from './mergeBlocks';
 
 const FUEL_VOLUME_HEADER = /\b(gallons|gal|liters|litres|fuel ?consumed)\b/;
@@ -38,7 +38,7 @@ function splitBlocks(firstHeaders: string[], rows: readonly CsvRow[]): TableBloc
   const groups = [current];
   for (const row of rows) {
     if (row.cells.every((cell, index) => cell === current.headers[index])) continue;
-    if (isFurtherHeaderRow(row, current.headers)) {
+    if (isSubsequentHeaderRow(row, current.headers)) {
       current = { headers: row.cells, rows: [] };
       groups.push(current);
     } else {

@@ -58,7 +58,7 @@ function renderEntryBody(
   </div>`;
 }
 
-/** Returns the entry with its first row of receipts as one block, then one block per further row. */
+/** Returns the entry with its first row of receipts as one block, then one block per additional row. */
 function renderEntryBlocks(
   entry: ServiceEntry,
   receipts: ReceiptPhoto[],
