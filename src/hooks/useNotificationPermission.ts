@@ -12,12 +12,12 @@ interface NotificationPermissionState extends ReminderState {
 export function useNotificationPermission(): NotificationPermissionState {
   const { adapters, reminders } = useServices();
   const permission = useStore(reminders.state, (state) => state.permission);
-  const hasRefusal = useStore(reminders.state, (state) => state.hasRefusal);
+  const hasSchedulingFailure = useStore(reminders.state, (state) => state.hasSchedulingFailure);
   const openSettings = (): void => void adapters.reminderScheduler.openSettings().catch(logError);
 
   return {
     permission,
-    hasRefusal,
+    hasSchedulingFailure,
     action:
       permission === 'undetermined'
         ? { label: 'Turn on', onPress: reminders.requestPermission }

@@ -10,7 +10,7 @@ export type FakeNotification = Reminder & { notificationId: string };
 export class FakeReminderScheduler implements ReminderScheduler {
   hibernatesUnusedApps = false;
   permission: NotificationPermission = 'granted';
-  isRefusing = false;
+  rejectsRequests = false;
   pending: FakeNotification[] = [];
   fired: FakeNotification[] = [];
   /** The number of `schedule`, `cancel` and `cancelAllForTask` calls. */
@@ -26,7 +26,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
     const notificationId = getNotificationId(reminder);
     const otherPending = this.pending.filter((item) => item.notificationId !== notificationId);
     const isFull = otherPending.length >= IOS_MAX_PENDING_COUNT;
-    if (this.permission !== 'granted' || this.isRefusing || isFull) return null;
+    if (this.permission !== 'granted' || this.rejectsRequests || isFull) return null;
     this.pending = [...otherPending, { ...reminder, notificationId }];
     this.fireDueNotifications();
     return notificationId;

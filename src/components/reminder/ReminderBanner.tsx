@@ -6,8 +6,8 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 /** Renders nothing unless the permission is missing or the system refused a reminder. */
 export function ReminderBanner(): ReactNode {
-  const { permission, hasRefusal, action } = useNotificationPermission();
-  if (permission === null || (permission === 'granted' && !hasRefusal)) return null;
+  const { permission, hasSchedulingFailure, action } = useNotificationPermission();
+  if (permission === null || (permission === 'granted' && !hasSchedulingFailure)) return null;
 
   const message =
     permission === 'granted'

@@ -44,7 +44,7 @@ describe('permission', () => {
   });
 
   it('shows a banner when the system refuses a reminder', async () => {
-    await renderWithScheduler({ isRefusing: true });
+    await renderWithScheduler({ rejectsRequests: true });
 
     expect(screen.getByText(/didn’t accept some reminders/)).toBeOnTheScreen();
   });

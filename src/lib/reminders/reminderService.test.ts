@@ -48,7 +48,7 @@ describe('planned reminders', () => {
 
   it('cancels an outdated reminder even if its replacement is rejected', async () => {
     const { scheduler, commitFields } = await startWithTasks(dateTask);
-    scheduler.isRefusing = true;
+    scheduler.rejectsRequests = true;
 
     await commitFields({ tasks: [{ ...dateTask, dateInterval: 24 }] });
 
@@ -57,11 +57,11 @@ describe('planned reminders', () => {
 
   it('reports a failure to reschedule an accepted reminder at start', async () => {
     const { scheduler, restartService } = await startWithTasks(dateTask);
-    scheduler.isRefusing = true;
+    scheduler.rejectsRequests = true;
 
     const { state } = await restartService();
 
-    expect(state.getState().hasRefusal).toBe(true);
+    expect(state.getState().hasSchedulingFailure).toBe(true);
   });
 
   it('schedules again at start what the system dropped', async () => {
@@ -95,9 +95,9 @@ describe('planned reminders', () => {
 
   it('retries a rejected call after the next edit', async () => {
     const { scheduler, commitFields } = await startWithTasks();
-    scheduler.isRefusing = true;
+    scheduler.rejectsRequests = true;
     await commitFields({ tasks: [dateTask] });
-    scheduler.isRefusing = false;
+    scheduler.rejectsRequests = false;
 
     await commitFields({ tires: [buildTire()] });
 
@@ -136,7 +136,7 @@ describe('after the permission is revoked', () => {
   it('reports the permission and no scheduling failure', async () => {
     const { state } = await restartWithoutPermission();
 
-    expect(state.getState()).toEqual({ permission: 'denied', hasRefusal: false });
+    expect(state.getState()).toEqual({ permission: 'denied', hasSchedulingFailure: false });
   });
 
   it('still cancels the pending reminder of a deleted task', async () => {
@@ -205,9 +205,9 @@ describe('meter reminders', () => {
 
   it('retries a rejected notification at the next start', async () => {
     const app = await startWithTasks(meterTask);
-    app.scheduler.isRefusing = true;
+    app.scheduler.rejectsRequests = true;
     await app.setOdometer(44_600);
-    app.scheduler.isRefusing = false;
+    app.scheduler.rejectsRequests = false;
 
     await app.restartService();
 

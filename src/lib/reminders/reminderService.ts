@@ -22,7 +22,7 @@ export interface ReminderState {
   /** `null` until the first sync has read it. */
   permission: NotificationPermission | null;
   /** Whether the last sync had the permission and still could not schedule every reminder. */
-  hasRefusal: boolean;
+  hasSchedulingFailure: boolean;
 }
 
 export interface ReminderService {
@@ -44,7 +44,10 @@ export function createReminderService(
     'scheduledReminders',
     scheduledReminderSchema.array(),
   );
-  const state = createStore<ReminderState>(() => ({ permission: null, hasRefusal: false }));
+  const state = createStore<ReminderState>(() => ({
+    permission: null,
+    hasSchedulingFailure: false,
+  }));
   const mutex = new Mutex();
   let records: Map<string, ScheduledReminder> | null = null;
   let needsFullSync = true;
@@ -71,7 +74,7 @@ export function createReminderService(
         needsFullSync,
       );
       needsFullSync = !isComplete;
-      state.setState({ hasRefusal: context.isPermitted && !isComplete });
+      state.setState({ hasSchedulingFailure: context.isPermitted && !isComplete });
     } finally {
       const nextRecords = [...records.values()];
       if (JSON.stringify(nextRecords) !== previousJson) await storedRecords.writeValue(nextRecords);
