@@ -22,6 +22,7 @@ async function startService(device: FakeDevice) {
 
   return {
     device,
+    store,
     scheduler: device.reminderScheduler,
     state: service.state,
     commitFields,

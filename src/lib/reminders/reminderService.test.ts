@@ -1,5 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
+import { writeSnapshot } from '@/lib/recovery/snapshotFile';
 import { toLocalDate } from '@/utils/calendarDate';
 import { buildRig, buildSettings, buildTask, buildTire } from '@test/builders';
 import { startWithTasks } from '@test/reminderHarness';
@@ -212,6 +213,21 @@ describe('meter reminders', () => {
     await app.restartService();
 
     expect(app.getFiredBodies()).toEqual([DUE_SOON_BODY]);
+  });
+
+  it('sends nothing for records recovered from the snapshot', async () => {
+    const app = await startWithTasks({ ...meterTask, lastDoneMeter: 30_000 });
+    const { files, clock, storage } = app.device;
+    await writeSnapshot(files, app.store.getGarage(), clock.getNow());
+    storage.values.clear();
+    app.scheduler.fired = [];
+
+    const { store } = await app.restartService();
+    await store.recoverGarage();
+    await flushPromises();
+
+    expect(store.getGarage().tasks).toHaveLength(1);
+    expect(app.getFiredBodies()).toEqual([]);
   });
 
   it('sends nothing for imported records, even after a restart', async () => {

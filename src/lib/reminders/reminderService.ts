@@ -90,7 +90,9 @@ export function createReminderService(
   function startSync(): Unsubscribe {
     return combineSubscriptions([
       garageStore.state.subscribe((_, previousState) => {
-        if (previousState.status !== 'loaded') enqueueSync();
+        if (previousState.status === 'loading') enqueueSync();
+        // A recovery publishes its state before its commit, so this sync must be silent too.
+        if (previousState.status === 'failed') enqueueSync('import');
       }),
       garageStore.addCommitListener(({ origin }) => enqueueSync(origin)),
       lifecycle.addListener('foreground', enqueueSync),
