@@ -53,6 +53,7 @@ describe('a meter cadence', () => {
     const taskStatus = evaluateTask(fields, TODAY, { odometer: 0 });
 
     expect(describeTaskStatus(taskStatus, textContext)).toBe('1,000 mi overdue');
+    expect(describeSchedule(taskStatus, textContext)).toBe('Due now · Already overdue');
   });
 
   it('treats a baseline and a reading of 0 as values', () => {

@@ -30,8 +30,14 @@ const MISSING_INPUT_MESSAGES: Record<UnknownDueStatus['missingInput'], string> =
   generator: 'Paused while this rig has no generator',
 };
 
-function formatDueReading(cadence: MeterDueStatus, rig: Rig, context: TextContext): string {
-  return `at ${formatMeterWithConversion(cadence.dueReading, getMeterUnit(rig, cadence.meterKind), context)}`;
+/** Returns `null` for a negative `dueReading`: the task was overdue when its meter was replaced. */
+function formatDueReading(
+  { dueReading, meterKind }: MeterDueStatus,
+  rig: Rig,
+  context: TextContext,
+): string | null {
+  if (dueReading < 0) return null;
+  return `at ${formatMeterWithConversion(dueReading, getMeterUnit(rig, meterKind), context)}`;
 }
 
 /** Returns "Due in 400 mi" or "12 days overdue"; `amountText` is the unsigned `remainingAmount`. */
@@ -50,12 +56,10 @@ export function formatRemainingValue(
 }
 
 function describeMeterDue(cadence: MeterDueStatus, rig: Rig, context: TextContext): string {
-  const { remainingValue, dueReading } = cadence;
   const amountText = formatRemainingValue(cadence, rig, context.formatter);
   return joinParts([
-    describeRemaining(remainingValue, amountText, 'Due now'),
-    // dueReading is negative if the task was already overdue when its meter was replaced.
-    dueReading >= 0 && formatDueReading(cadence, rig, context),
+    describeRemaining(cadence.remainingValue, amountText, 'Due now'),
+    formatDueReading(cadence, rig, context),
   ]);
 }
 
@@ -100,7 +104,7 @@ export function describeDueValues({ cadences, rig }: TaskStatus, context: TextCo
   const firstDueDate = findFirstDueDate(cadences);
   return joinParts(
     [
-      meterCadence && formatDueReading(meterCadence, rig, context),
+      meterCadence && (formatDueReading(meterCadence, rig, context) ?? 'now'),
       firstDueDate && context.formatter.formatDate(firstDueDate),
     ],
     ' or ',
