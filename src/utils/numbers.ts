@@ -6,3 +6,7 @@ export function roundToTenths(value: number): number {
 export function findMaxIndex(values: readonly number[]): number {
   return values.indexOf(Math.max(...values));
 }
+
+export function toCents(amount: number): number {
+  return Math.round(amount * 100);
+}

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { RIG_SYSTEM_ICONS } from '@/constants/icons';
+import { formatCost } from '@/domain/cost/costText';
 import type { ImportEntry } from '@/domain/csv/importUnits';
 import { formatMeterValue } from '@/domain/meter/meterText';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
-import { formatCost, getServiceTitle } from '@/domain/service/serviceText';
+import { getServiceTitle } from '@/domain/service/serviceText';
 import { useTextContext } from '@/hooks/useGarage';
 import { joinParts } from '@/utils/text';
 

@@ -7,12 +7,13 @@ import { DetailRow } from '@/components/common/DetailRow';
 import { Figure } from '@/components/common/Figure';
 import { Pill } from '@/components/common/Pill';
 import { RIG_SYSTEM_ICONS } from '@/constants/icons';
+import { formatCost } from '@/domain/cost/costText';
 import { formatMeterWithConversion, getMeterLabel, getMeterUnit } from '@/domain/meter/meterText';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
 import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
-import { describeDoneBy, formatCost, getServiceTitle } from '@/domain/service/serviceText';
+import { describeDoneBy, getServiceTitle } from '@/domain/service/serviceText';
 import { useTextContext } from '@/hooks/useGarage';
 
 interface ServiceDetailCardProps {

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { RIG_SYSTEM_ICONS } from '@/constants/icons';
+import { formatCost } from '@/domain/cost/costText';
 import type { Rig } from '@/domain/rig/rig';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { listReceipts } from '@/domain/service/serviceRecords';
 import {
   describeDoneBy,
-  formatCost,
   formatPrimaryReading,
   getServiceTitle,
 } from '@/domain/service/serviceText';

@@ -10,6 +10,7 @@ import { METER_VALUE_RULES } from '@/domain/meter/meterReading';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import { hasMeterCadence } from '@/domain/task/task';
 import type { CalendarDate } from '@/utils/calendarDate';
+import { toCents } from '@/utils/numbers';
 import type { NumberSeparators } from '@/utils/parseNumber';
 import { findById, getById } from '@/utils/records';
 import type { ServiceInput } from './serviceChanges';
@@ -68,7 +69,7 @@ function toServiceInput(values: ParsedValues, garage: Garage): ServiceInput {
     description: fields.description.trim() || joinTaskTitles(listLinkedTasks(garage.tasks, fields)),
     parts: fields.parts.trim(),
     notes: fields.notes.trim(),
-    costCents: Math.round((cost ?? 0) * 100),
+    costCents: toCents(cost ?? 0),
   };
   return { entry, photos, nextDueDates };
 }

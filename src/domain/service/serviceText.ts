@@ -4,7 +4,6 @@ import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
 import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { Task } from '@/domain/task/task';
-import type { TextContext } from '@/domain/textContext';
 import type { Formatter } from '@/utils/formatter';
 import { formatCount, formatList, joinParts } from '@/utils/text';
 import type { ServiceEntry } from './serviceEntry';
@@ -25,13 +24,6 @@ export function getServiceTitle({
 /** Returns "Myself", the shop's name, or "A shop" if it has none. */
 export function describeDoneBy({ doneBy, shop }: ServiceEntry): string {
   return (doneBy === 'shop' && shop) || DONE_BY_LABELS[doneBy];
-}
-
-export function formatCost(
-  entry: Pick<ServiceEntry, 'costCents' | 'currency'>,
-  { formatter, settings }: TextContext,
-): string {
-  return formatter.formatMoney(entry.costCents, entry.currency, settings.currency);
 }
 
 /** Returns one reading of `entry` for a row: the hours for generator work, else the distance. */

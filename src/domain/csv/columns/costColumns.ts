@@ -1,5 +1,6 @@
 import { COST_RULES } from '@/domain/service/serviceEntry';
 import { UserFacingError } from '@/utils/errors';
+import { toCents } from '@/utils/numbers';
 import { quoteCell } from '../cells/textCell';
 import { findCurrency, parseCurrency } from '../cells/unitCell';
 import { listColumnIndexes } from '../columnRole';
@@ -38,7 +39,7 @@ function createAmountReader(
     const number = NO_AMOUNT.test(cell) ? null : readNumber(row);
     if (!number) return null;
     return {
-      costCents: Math.round(number.value * 100),
+      costCents: toCents(number.value),
       currency: number.affix === '' ? headerCurrency : parseAffix(number.affix),
     };
   };

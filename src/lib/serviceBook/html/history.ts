@@ -1,10 +1,10 @@
+import { formatCost } from '@/domain/cost/costText';
 import { formatMeterWithConversion, getMeterLabel, getMeterUnit } from '@/domain/meter/meterText';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { ReceiptPhoto } from '@/domain/photo/photo';
 import type { Rig } from '@/domain/rig/rig';
 import { RIG_SYSTEM_LABELS, RIG_SYSTEMS } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
-import { formatCost } from '@/domain/service/serviceText';
 import { describeRange } from '@/domain/serviceBook/dateRange';
 import { getReceiptLayout } from '@/domain/serviceBook/receiptLayout';
 import type { ServiceBook } from '@/domain/serviceBook/serviceBook';
