@@ -14,7 +14,6 @@ import { listInstalledTires } from '@/domain/tire/rigTires';
 import type { SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange, useGarage } from '@/hooks/useGarage';
 import { useAdapters } from '@/hooks/useServices';
-import { UserFacingError } from '@/utils/errors';
 import { formatCount } from '@/utils/text';
 import { PressureInputRow } from './PressureInputRow';
 import { useTireFormContext } from './useTireFormContext';
@@ -42,10 +41,8 @@ export function LogPressureScreen({ rig, focusedTireId }: LogPressureScreenProps
   });
 
   async function savePressureCheck(check: PressureCheck): Promise<SaveResult> {
-    const readingCount = check.measurements.length;
-    if (readingCount === 0) throw new UserFacingError('Enter the pressure of at least one tire.');
     await commitChange((garage) => addPressureReadings(garage, check, clock.getNow(), createId));
-    return { message: `Pressure saved for ${formatCount(readingCount, 'tire')}` };
+    return { message: `Pressure saved for ${formatCount(check.measurements.length, 'tire')}` };
   }
 
   if (installedTires.length === 0) return <Redirect href={`/rigs/${rig.id}/tires`} />;

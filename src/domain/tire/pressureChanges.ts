@@ -5,6 +5,7 @@ import {
   toCalendarDate,
   toLocalDate,
 } from '@/utils/calendarDate';
+import { UserFacingError } from '@/utils/errors';
 import { removeRecords, updateRecord } from '@/utils/records';
 import type { PressureReading } from './tire';
 
@@ -32,6 +33,9 @@ export function addPressureReadings(
   now: Date,
   createId: IdGenerator,
 ): Garage {
+  if (check.measurements.length === 0) {
+    throw new UserFacingError('Enter the pressure of at least one tire.');
+  }
   const date = getTimestamp(check.date, now);
   const readings = check.measurements.map((measurement) => ({
     id: createId(),
