@@ -1,5 +1,5 @@
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
-import { getYear } from '@/utils/calendarDate';
+import { groupEntriesByYear } from '@/domain/service/serviceLog';
 import { groupRecords } from '@/utils/records';
 
 export interface CurrencyTotal {
@@ -30,7 +30,7 @@ export function sumCostsByCurrency(costs: readonly CurrencyTotal[]): CurrencyTot
 /** Returns the non-zero totals per rig, year and currency. Each rig's years are in ascending order. */
 export function listYearTotals(entries: readonly ServiceEntry[]): YearTotal[] {
   return [...groupRecords(entries, (entry) => entry.rigId)].flatMap(([rigId, rigEntries]) =>
-    [...groupRecords(rigEntries, (entry) => getYear(entry.date))]
+    [...groupEntriesByYear(rigEntries)]
       .sort(([leftYear], [rightYear]) => leftYear - rightYear)
       .flatMap(([year, yearEntries]) =>
         sumCostsByCurrency(yearEntries).map((total) => ({ rigId, year, ...total })),

@@ -26,3 +26,8 @@ export const RIG_SYSTEM_LABELS: Record<RigSystem, string> = {
   brakes_bearings: 'Brakes and bearings',
   other: 'Other',
 };
+
+/** Sort comparator for the order of `RIG_SYSTEMS`. */
+export function compareSystems(left: RigSystem, right: RigSystem): number {
+  return RIG_SYSTEMS.indexOf(left) - RIG_SYSTEMS.indexOf(right);
+}

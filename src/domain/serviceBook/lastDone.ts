@@ -1,5 +1,5 @@
 import type { MeterKind } from '@/domain/meter/meterReading';
-import { RIG_SYSTEMS } from '@/domain/rig/rigSystem';
+import { compareSystems } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import type { Task } from '@/domain/task/task';
 
@@ -28,6 +28,6 @@ export function listLastDone(tasks: readonly Task[], entries: readonly ServiceEn
 
   return tasks
     .filter((task) => !task.archived)
-    .sort((left, right) => RIG_SYSTEMS.indexOf(left.system) - RIG_SYSTEMS.indexOf(right.system))
+    .sort((left, right) => compareSystems(left.system, right.system))
     .map((task) => ({ task, meters: getBaselineMeters(task, baselineEntries.get(task.id)) }));
 }

@@ -7,6 +7,7 @@ import type { Rig } from '@/domain/rig/rig';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { sortNewestFirst } from '@/domain/service/serviceLog';
+import { listInstalledTires } from '@/domain/tire/rigTires';
 import type { Tire } from '@/domain/tire/tire';
 import { type CalendarDate, toCalendarDate } from '@/utils/calendarDate';
 import { collectIds, getById } from '@/utils/records';
@@ -84,7 +85,7 @@ export function createServiceBook(
     meterReadings: listRigReadings(records.meterReadings, rigId),
     lastDone: listLastDone(records.tasks, records.serviceEntries),
     taskTitles: new Map(records.tasks.map((task) => [task.id, task.title])),
-    tires: records.tires.filter((tire) => !tire.removed),
+    tires: listInstalledTires(records.tires, rigId),
     checklistRuns: listFinishedRuns(records.checklistRuns).filter((run) =>
       isInRange(toCalendarDate(run.finishedAt), range),
     ),

@@ -41,6 +41,10 @@ export function getTireAgeYears(tire: ManufactureWeek, date: CalendarDate): numb
   return roundToTenths(ageDays / DAYS_PER_YEAR);
 }
 
+export function hasReachedAgeLimit({ maxAgeYears }: Tire, ageYears: number): boolean {
+  return maxAgeYears !== null && ageYears >= maxAgeYears;
+}
+
 /** Of two readings with the same timestamp, the one with the higher index is the later. */
 function indexLatestReadings(readings: readonly PressureReading[]): Map<string, LatestReadings> {
   const latestByTireId = new Map<string, LatestReadings>();
@@ -82,7 +86,7 @@ export function listTireStatuses(
   return tires.map((tire) => {
     const readings = latestByTireId.get(tire.id) ?? NO_READINGS;
     const ageYears = getTireAgeYears(tire, today);
-    const isPastAgeLimit = tire.maxAgeYears !== null && ageYears >= tire.maxAgeYears;
+    const isPastAgeLimit = hasReachedAgeLimit(tire, ageYears);
     return { tire, ageYears, isPastAgeLimit, ...readings, ...getPressureStatus(tire, readings) };
   });
 }

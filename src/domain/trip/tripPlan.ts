@@ -1,7 +1,12 @@
 import type { Garage } from '@/domain/garage';
 import type { Rig } from '@/domain/rig/rig';
 import { listTaskStatuses } from '@/domain/task/taskStatus';
-import { getTireAgeYears, listTireStatuses, type TireStatus } from '@/domain/tire/tireStatus';
+import {
+  getTireAgeYears,
+  hasReachedAgeLimit,
+  listTireStatuses,
+  type TireStatus,
+} from '@/domain/tire/tireStatus';
 import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
 import { getById } from '@/utils/records';
 import type { Trip } from './trip';
@@ -52,8 +57,7 @@ function classifyTripTires(
   const items = listTireStatuses(garage, today).map((tireStatus) => {
     const { tire } = tireStatus;
     const rig = getById(garage.rigs, tire.rigId);
-    const isPastAgeLimitOnReturn =
-      tire.maxAgeYears !== null && getTireAgeYears(tire, returnDate) >= tire.maxAgeYears;
+    const isPastAgeLimitOnReturn = hasReachedAgeLimit(tire, getTireAgeYears(tire, returnDate));
     return { kind: 'tire' as const, tireStatus, rig, isPastAgeLimitOnReturn };
   });
   return {

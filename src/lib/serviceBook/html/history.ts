@@ -3,7 +3,7 @@ import { formatMeterWithConversion, getMeterLabel, getMeterUnit } from '@/domain
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { ReceiptPhoto } from '@/domain/photo/photo';
 import type { Rig } from '@/domain/rig/rig';
-import { RIG_SYSTEM_LABELS, RIG_SYSTEMS } from '@/domain/rig/rigSystem';
+import { compareSystems, RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { describeRange } from '@/domain/serviceBook/dateRange';
 import { getReceiptLayout } from '@/domain/serviceBook/receiptLayout';
@@ -84,7 +84,7 @@ export function renderHistory(book: ServiceBook, context: RenderContext): Conten
 
   const receiptsByEntry = groupRecords(book.receipts, (receipt) => receipt.serviceId);
   const groups = [...groupRecords(book.entries, (entry) => entry.system)]
-    .sort(([left], [right]) => RIG_SYSTEMS.indexOf(left) - RIG_SYSTEMS.indexOf(right))
+    .sort(([left], [right]) => compareSystems(left, right))
     .map(([system, entries], index) => {
       const summary = joinParts([
         formatCount(entries.length, 'entry', 'entries'),
