@@ -1,6 +1,7 @@
 import { exportRig, importRig } from '@/domain/backup/rigHandOver';
 import { startRun } from '@/domain/checklist/checklistRuns';
-import { createFormItem, saveTemplate } from '@/domain/checklist/checklistTemplates';
+import { saveTemplate } from '@/domain/checklist/checklistTemplates';
+import { createFormItem } from '@/domain/checklist/templateForm';
 import { addImportedEntries } from '@/domain/csv/importChanges';
 import { saveReading } from '@/domain/meter/readingChanges';
 import { createPhotoPath } from '@/domain/photo/photoPaths';

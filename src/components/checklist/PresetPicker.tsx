@@ -9,7 +9,7 @@ import {
   CHECKLIST_PRESETS,
   hasCustomItems,
 } from '@/domain/checklist/checklistPresets';
-import type { TemplateFormValues } from '@/domain/checklist/checklistTemplates';
+import type { TemplateFormValues } from '@/domain/checklist/templateForm';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { CHECKLIST_KIND_ICONS } from './checklistIcons';
 

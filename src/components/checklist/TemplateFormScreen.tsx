@@ -11,13 +11,12 @@ import { FormFooter } from '@/components/form/FormFooter';
 import { KeyboardFooterLayout } from '@/components/form/KeyboardLayout';
 import { createOptions } from '@/components/input/options';
 import { CHECKLIST_KIND_LABELS, type ChecklistTemplate } from '@/domain/checklist/checklist';
+import { deleteTemplate, saveTemplate } from '@/domain/checklist/checklistTemplates';
 import {
   createTemplateFormValues,
-  deleteTemplate,
-  saveTemplate,
   templateFormSchema,
   type TemplateFormValues,
-} from '@/domain/checklist/checklistTemplates';
+} from '@/domain/checklist/templateForm';
 import type { Rig } from '@/domain/rig/rig';
 import type { SaveResult } from '@/hooks/useFormSubmission';
 import { useCommitChange } from '@/hooks/useGarage';

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/common/Button';
 import { ScreenContent } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
-import { createFormItem, type TemplateFormValues } from '@/domain/checklist/checklistTemplates';
+import { createFormItem, type TemplateFormValues } from '@/domain/checklist/templateForm';
 import { TemplateItemRow } from './TemplateItemRow';
 
 /** The column of drag handles. A wider pan area would block the back swipe and text selection. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/form/fields';
-import type { TemplateFormValues } from '@/domain/checklist/checklistTemplates';
+import type { TemplateFormValues } from '@/domain/checklist/templateForm';
 import { DragHandle } from './DragHandle';
 
 interface TemplateItemRowProps {

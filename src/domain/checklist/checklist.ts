@@ -40,3 +40,7 @@ export const checklistRunSchema = z.object({
   items: z.array(z.object({ text: z.string(), done: z.boolean(), note: z.string() })),
 });
 export type ChecklistRun = z.infer<typeof checklistRunSchema>;
+
+export function listOrderedItems(template: ChecklistTemplate): ChecklistTemplate['items'] {
+  return [...template.items].sort((left, right) => left.order - right.order);
+}

@@ -1,5 +1,5 @@
 import { applyPreset, CHECKLIST_PRESETS, hasCustomItems } from './checklistPresets';
-import { createFormItem, createTemplateFormValues } from './checklistTemplates';
+import { createFormItem, createTemplateFormValues } from './templateForm';
 
 const [WINTERIZE_PRESET, DEWINTERIZE_PRESET] = CHECKLIST_PRESETS;
 const WINTERIZE_VALUES = applyPreset(createTemplateFormValues(), WINTERIZE_PRESET);

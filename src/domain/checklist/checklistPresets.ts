@@ -1,5 +1,5 @@
 import type { ChecklistKind } from './checklist';
-import { createFormItem, type TemplateFormValues } from './checklistTemplates';
+import { createFormItem, type TemplateFormValues } from './templateForm';
 
 interface ChecklistPreset {
   name: string;

@@ -1,8 +1,7 @@
 import type { Garage } from '@/domain/garage';
 import { compareDates, type Timestamp } from '@/utils/calendarDate';
 import { getById, mapRecords, removeRecords } from '@/utils/records';
-import type { ChecklistRun } from './checklist';
-import { listOrderedItems } from './checklistTemplates';
+import { type ChecklistRun, listOrderedItems } from './checklist';
 
 export type RunItem = ChecklistRun['items'][number];
 export type FinishedRun = ChecklistRun & { finishedAt: Timestamp };

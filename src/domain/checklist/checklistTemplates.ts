@@ -1,39 +1,7 @@
-import * as z from 'zod';
-
 import type { Garage, IdGenerator } from '@/domain/garage';
-import { createRequiredTextSchema } from '@/domain/inputSchemas';
 import { removeRecords, upsertRecord } from '@/utils/records';
-import { CHECKLIST_KINDS, type ChecklistTemplate } from './checklist';
-
-export const templateFormSchema = z.object({
-  name: createRequiredTextSchema('Enter a name'),
-  kind: z.enum(CHECKLIST_KINDS),
-  items: z
-    .array(z.object({ itemId: z.string().nullable(), text: z.string().trim() }))
-    .refine((items) => items.some(({ text }) => text !== ''), {
-      message: 'Enter at least one step',
-      path: [0, 'text'],
-    }),
-});
-export type TemplateFormValues = z.infer<typeof templateFormSchema>;
-type TemplateFormItem = TemplateFormValues['items'][number];
-
-/** Returns an item that gets its ID when the template is saved. */
-export function createFormItem(text = ''): TemplateFormItem {
-  return { itemId: null, text };
-}
-
-export function listOrderedItems(template: ChecklistTemplate): ChecklistTemplate['items'] {
-  return [...template.items].sort((left, right) => left.order - right.order);
-}
-
-/** The form always has at least one item, at which the error for an empty list appears. */
-export function createTemplateFormValues(template?: ChecklistTemplate): TemplateFormValues {
-  if (!template) return { name: '', kind: 'winterize', items: [createFormItem()] };
-  const { name, kind } = template;
-  const items = listOrderedItems(template).map(({ id, text }) => ({ itemId: id, text }));
-  return { name, kind, items: items.length > 0 ? items : [createFormItem()] };
-}
+import type { ChecklistTemplate } from './checklist';
+import type { TemplateFormValues } from './templateForm';
 
 /** Creates or replaces the template with `values.id`, omitting blank items. No run changes. */
 export function saveTemplate(
