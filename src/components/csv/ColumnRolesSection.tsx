@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { createOptions } from '@/components/input/options';
 import { SelectRow } from '@/components/input/Select';
-import { getExcerpt } from '@/domain/csv/cells/textCell';
+import { getExcerpt } from '@/domain/csv/cells/cellExcerpt';
 import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole } from '@/domain/csv/columnRole';
 import { type CsvTable, getCell, getColumnName } from '@/domain/csv/csvTable';
 import { formatCount } from '@/utils/text';

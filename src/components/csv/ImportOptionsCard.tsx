@@ -5,7 +5,7 @@ import { createRigOptions, DISTANCE_UNIT_OPTIONS } from '@/components/input/opti
 import { SelectRow } from '@/components/input/Select';
 import { SwitchRow } from '@/components/input/SwitchRow';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
-import { getExcerpt } from '@/domain/csv/cells/textCell';
+import { getExcerpt } from '@/domain/csv/cells/cellExcerpt';
 import { listCurrencyOptions } from '@/domain/settings/currencies';
 import { useGarage } from '@/hooks/useGarage';
 import { findById } from '@/utils/records';

@@ -1,4 +1,4 @@
-import { toWords } from './cells/textCell';
+import { toWords } from './cells/textKeys';
 import type { ColumnRole } from './columnRole';
 
 const MAX_HEADER_LENGTH = 60;

@@ -1,7 +1,7 @@
 import { DISTANCE_UNIT_LABELS } from '@/domain/units';
 import type { Formatter } from '@/utils/formatter';
 import { formatCount, formatList } from '@/utils/text';
-import { quoteCell } from './cells/textCell';
+import { quoteCell } from './cells/cellExcerpt';
 import { type ColumnRole, listColumnIndexes } from './columnRole';
 import { getColumnName, type TableBlock } from './csvTable';
 import type { ImportPreview, ImportTarget } from './importPreview';

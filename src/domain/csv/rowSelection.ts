@@ -1,6 +1,6 @@
 import type { Rig } from '@/domain/rig/rig';
 import { groupRecords } from '@/utils/records';
-import { toVehicleKey } from './cells/textCell';
+import { toVehicleKey } from './cells/textKeys';
 import { getCell, isImportable, type RowKind, type TableBlock, type TableRow } from './csvTable';
 import type { ImportChoices } from './importChoices';
 

@@ -5,7 +5,7 @@ import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { compareDates } from '@/utils/calendarDate';
 import { groupRecords } from '@/utils/records';
-import { toVehicleKey } from './cells/textCell';
+import { toVehicleKey } from './cells/textKeys';
 
 export const EXPORT_HEADERS = [
   'Rig',

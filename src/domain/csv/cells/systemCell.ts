@@ -1,6 +1,6 @@
 import { RIG_SYSTEM_LABELS, RIG_SYSTEMS, type RigSystem } from '@/domain/rig/rigSystem';
 import { foldText } from '@/utils/foldText';
-import { toKey } from './textCell';
+import { toKey } from './textKeys';
 
 const SYSTEMS_BY_KEY = new Map(
   RIG_SYSTEMS.flatMap((system) => [

@@ -1,7 +1,7 @@
 import { listCurrencyOptions } from '@/domain/settings/currencies';
 import type { DistanceUnit } from '@/domain/units';
 import { foldText } from '@/utils/foldText';
-import { toWords } from './textCell';
+import { toWords } from './textKeys';
 
 const KNOWN_CURRENCIES = new Set(listCurrencyOptions([]).map((option) => option.value));
 

@@ -1,7 +1,7 @@
 import { COST_RULES } from '@/domain/service/serviceEntry';
 import { UserFacingError } from '@/utils/errors';
 import { toCents } from '@/utils/numbers';
-import { quoteCell } from '../cells/textCell';
+import { quoteCell } from '../cells/cellExcerpt';
 import { findCurrency, parseCurrency } from '../cells/unitCell';
 import { listColumnIndexes } from '../columnRole';
 import { type CsvRow, type CsvTable, getCell } from '../csvTable';

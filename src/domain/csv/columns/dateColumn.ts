@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/utils/calendarDate';
 import { UserFacingError } from '@/utils/errors';
 import { findMaxIndex } from '@/utils/numbers';
+import { quoteCell } from '../cells/cellExcerpt';
 import {
   DATE_ORDER_LABELS,
   DATE_ORDERS,
@@ -8,7 +9,6 @@ import {
   type DateOrder,
   parseDateCell,
 } from '../cells/dateCell';
-import { quoteCell } from '../cells/textCell';
 import { type CsvRow, type CsvTable, getCell } from '../csvTable';
 
 /** A cell whose date depends on an order that no value in its column determines. */

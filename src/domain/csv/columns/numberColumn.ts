@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/utils/errors';
+import { quoteCell } from '../cells/cellExcerpt';
 import { detectDecimalMark, type NumberCell, parseNumberCell } from '../cells/numberCell';
-import { quoteCell } from '../cells/textCell';
 import { type CsvRow, type CsvTable, getCell } from '../csvTable';
 
 interface NumberColumnRules {

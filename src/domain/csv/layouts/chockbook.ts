@@ -1,4 +1,4 @@
-import { toKey } from '../cells/textCell';
+import { toKey } from '../cells/textKeys';
 import type { LayoutReader } from '../csvTable';
 import { detectColumnRoles } from '../headerRoles';
 import { EXPORT_HEADERS, unescapeFormula } from '../serviceLogCsv';

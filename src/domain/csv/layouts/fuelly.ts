@@ -1,4 +1,4 @@
-import { toKey } from '../cells/textCell';
+import { toKey } from '../cells/textKeys';
 import { getCell, type LayoutReader, replaceCell, type RowKind, toTableRow } from '../csvTable';
 import { findColumnIndex, findSectionByHeaders, mapColumnRoles } from './sections';
 

@@ -1,6 +1,6 @@
 import { findMaxIndex } from '@/utils/numbers';
 import { isDateCell } from '../cells/dateCell';
-import { toKey } from '../cells/textCell';
+import { toKey } from '../cells/textKeys';
 import { type CsvRow, getCell } from '../csvTable';
 import { findHeaderRole } from '../headerRules';
 

@@ -1,4 +1,4 @@
-import { toKey } from '../cells/textCell';
+import { toKey } from '../cells/textKeys';
 import { getCell, type LayoutReader, type TableBlock, toTableRow } from '../csvTable';
 import { MAX_PREAMBLE_ROW_COUNT } from './headerRow';
 import { mergeBlocks } from './mergeBlocks';

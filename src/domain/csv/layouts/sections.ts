@@ -1,4 +1,4 @@
-import { toKey } from '../cells/textCell';
+import { toKey } from '../cells/textKeys';
 import type { ColumnRole } from '../columnRole';
 import type { CsvRow, RowKind, TableBlock } from '../csvTable';
 import { findHeaderRowIndex, MAX_PREAMBLE_ROW_COUNT } from './headerRow';

@@ -1,4 +1,4 @@
-import { toWords } from '../cells/textCell';
+import { toWords } from '../cells/textKeys';
 import {
   type CsvRow,
   type CsvTable,
