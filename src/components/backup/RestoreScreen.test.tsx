@@ -9,7 +9,7 @@ import type { Garage } from '@/domain/garage';
 
 async function openBackup(backup: object, garage?: Garage) {
   const app = await renderApp({ garage, url: garage ? '/settings' : '/' });
-  app.device.reminderScheduler.permission = 'granted';
+  app.device.reminderScheduler.permission = 'undetermined';
   app.device.fileExchange.fileToPick = { name: 'backup.json', bytes: encodeJson(backup) };
   await pressButton(/^Restore a backup/);
   await pressButton('Choose file');

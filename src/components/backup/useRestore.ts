@@ -27,7 +27,7 @@ interface RestoreState {
 
 export function useRestore(): RestoreState {
   const services = useServices();
-  const { adapters, backupStatusStore, garageStore } = services;
+  const { adapters, backupStatusStore, garageStore, reminders } = services;
   const requestConfirmation = useConfirmation();
   const { showSuccess } = useFeedback();
   const job = useJob();
@@ -67,6 +67,7 @@ export function useRestore(): RestoreState {
     if (backup.scope === 'garage') backupStatusStore.recordRestore();
     router.dismissTo('/');
     showSuccess(backup.scope === 'garage' ? 'Backup restored' : 'Rig added');
+    if (garageStore.getGarage().tasks.length > 0) reminders.requestPermission();
   }
 
   return {
