@@ -4,7 +4,7 @@ import {
   type GarageRecords,
   type IdGenerator,
 } from '@/domain/garage';
-import { redactCosts } from '@/domain/redaction';
+import { redactCosts } from '@/domain/redaction/redactCosts';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
 import { convertTaskSeasons } from '@/domain/settings/settingsChanges';
 import { appendRecords } from '@/utils/records';

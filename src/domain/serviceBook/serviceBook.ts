@@ -3,6 +3,8 @@ import type { GarageRecords } from '@/domain/garage';
 import type { MeterReading } from '@/domain/meter/meterReading';
 import { listRigReadings } from '@/domain/meter/readingHistory';
 import type { ReceiptPhoto } from '@/domain/photo/photo';
+import { redactCosts } from '@/domain/redaction/redactCosts';
+import { redactVin } from '@/domain/redaction/redactVin';
 import type { Rig } from '@/domain/rig/rig';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
@@ -14,7 +16,6 @@ import { collectIds, getById } from '@/utils/records';
 import { type BookOptions, getBookRange, shouldIncludeReceipts } from './bookOptions';
 import { type DateRange, isInRange } from './dateRange';
 import { type LastDone, listLastDone } from './lastDone';
-import { redactCosts, redactVin } from '@/domain/redaction';
 
 interface ServiceHistory {
   entries: ServiceEntry[];

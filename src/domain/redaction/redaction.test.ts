@@ -1,5 +1,6 @@
 import { buildGarage, buildServiceEntry } from '@test/builders';
-import { redactCosts, redactVin } from './redaction';
+import { redactCosts } from './redactCosts';
+import { redactVin } from './redactVin';
 
 const VIN = '1F66F5DY0K0A12345';
 
