@@ -2,9 +2,7 @@ import { toWords } from './cells/textKeys';
 import type { ColumnRole } from './columnRole';
 
 const MAX_HEADER_LENGTH = 60;
-
 const CURRENCY_SIGN = /[$€£]/;
-
 const COST_PER_DISTANCE = /(cost|price) *\/ *(miles?|mi|km)/i;
 
 /** The first match gives a header its role. Of two columns with one role, the earlier rule wins. */

@@ -4,12 +4,9 @@ import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { REDACTED_TEXT, transformEntryText, transformFreeText } from './freeText';
 
 const AMOUNT = String.raw`\d+(?:[.,]\d+|[ '’\u00a0\u202f]\d{3}\b)*`;
-
 const LABELED_AMOUNT = new RegExp(`((?:cost|labou?r|paid|price|tax|total): ?)${AMOUNT}`, 'gi');
-
 /** The CSV import keeps each cost component as such a line, labeled with its header. */
 const LABELED_NUMBER_LINE = new RegExp(`^(.+): -?${AMOUNT} *$`, 'gm');
-
 const TWO_DECIMAL_NUMBER = /\d[\d.,]*[.,]\d\d\b/g;
 
 function redactCostLine(line: string, label: string): string {

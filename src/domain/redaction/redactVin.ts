@@ -3,7 +3,6 @@ import { REDACTED_TEXT, transformFreeText } from './freeText';
 
 /** A shorter value, such as "N/A", is a placeholder and would match ordinary words. */
 const MIN_VIN_LENGTH = 5;
-
 /** Shops and manufacturers identify a vehicle by this many trailing characters of its VIN. */
 const SHORT_VIN_LENGTH = 8;
 
