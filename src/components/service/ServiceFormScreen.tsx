@@ -18,8 +18,9 @@ import { DoneByFields } from './DoneByFields';
 import { NextDueDatesField } from './NextDueDatesField';
 import { ReceiptsField } from './ReceiptsField';
 import type { NewServiceParams } from './routeParams';
-import { ServiceSummary, TaskSummaryList } from './ServiceSummary';
+import { ServiceSummary } from './ServiceSummary';
 import { TaskChipsField } from './TaskChipsField';
+import { TaskSummaryList } from './TaskSummaryList';
 import { useServiceForm } from './useServiceForm';
 import { WorkFields } from './WorkFields';
 

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/common/Card';
 import { Hint } from '@/components/common/Hint';
-import { ListRow } from '@/components/common/ListRow';
-import { Section } from '@/components/common/Section';
-import { RIG_SYSTEM_ICONS } from '@/constants/icons';
 import type { ServiceForm } from './useServiceForm';
 import { useTaskPreviews } from './useTaskPreviews';
 
@@ -13,7 +9,7 @@ interface ServiceSummaryProps {
   suggestedTaskIds?: readonly string[];
 }
 
-/** The footer's line. Several tasks would crowd out the fields, so `TaskSummaryList` shows those. */
+/** One line for the form's footer. `TaskSummaryList` shows the summaries of two or more tasks. */
 export function ServiceSummary({ form, suggestedTaskIds = [] }: ServiceSummaryProps): ReactNode {
   const previews = useTaskPreviews(form);
   const [firstPreview] = previews;
@@ -27,24 +23,5 @@ export function ServiceSummary({ form, suggestedTaskIds = [] }: ServiceSummaryPr
         ? firstPreview.summary
         : `This service covers ${previews.length} tasks`}
     </Hint>
-  );
-}
-
-export function TaskSummaryList({ form }: Pick<ServiceSummaryProps, 'form'>): ReactNode {
-  const previews = useTaskPreviews(form);
-  if (previews.length < 2) return null;
-  return (
-    <Section title="After saving">
-      <Card>
-        {previews.map(({ task, summary }) => (
-          <ListRow
-            key={task.id}
-            icon={RIG_SYSTEM_ICONS[task.system]}
-            title={task.title}
-            subtitle={summary}
-          />
-        ))}
-      </Card>
-    </Section>
   );
 }

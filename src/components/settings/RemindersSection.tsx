@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { SelectRow } from '@/components/input/Select';
-import { useHibernationDialog } from '@/components/reminder/useHibernationPrompt';
+import { useHibernationDialog } from '@/components/reminder/useHibernationDialog';
 import type { NotificationPermission } from '@/device/reminderScheduler';
 import { useTextContext } from '@/hooks/useGarage';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';

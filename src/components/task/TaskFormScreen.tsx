@@ -1,15 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { SelectField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RIG_SYSTEM_OPTIONS } from '@/components/input/options';
 import type { Rig } from '@/domain/rig/rig';
 import type { Task } from '@/domain/task/task';
-import { createBlankTask } from '@/domain/task/taskChanges';
-import { TASK_PRESETS } from '@/domain/task/taskPresets';
-import { useAdapters } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
-import { findById } from '@/utils/records';
 import { BaselineSection } from './BaselineSection';
 import { CadenceSection } from './CadenceSection';
 import { SchedulePreview } from './SchedulePreview';
@@ -39,19 +34,4 @@ export function TaskFormScreen({ title, task, rig }: TaskFormScreenProps): React
       <TextField control={control} name="notes" label="Notes" multiline />
     </FormScreen>
   );
-}
-
-interface NewTaskScreenProps {
-  rig: Rig;
-  presetId?: string;
-}
-
-export function NewTaskScreen({ rig, presetId }: NewTaskScreenProps): ReactNode {
-  const { createId } = useAdapters();
-  const today = useToday();
-  const [task] = useState(() => ({
-    ...createBlankTask(createId(), rig.id, today),
-    ...findById(TASK_PRESETS, presetId)?.fields,
-  }));
-  return <TaskFormScreen title="New task" task={task} rig={rig} />;
 }
