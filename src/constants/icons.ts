@@ -1,8 +1,10 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
 
+import type { ChecklistKind } from '@/domain/checklist/checklist';
 import type { RigType } from '@/domain/rig/rig';
 import type { RigSystem } from '@/domain/rig/rigSystem';
 import type { Status } from '@/domain/task/cadenceStatus';
+import type { Cadence } from '@/domain/task/task';
 import type { ColorName } from './theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -28,6 +30,18 @@ export const RIG_SYSTEM_ICONS: Record<RigSystem, IconName> = {
   batteries: 'car-battery',
   brakes_bearings: 'car-brake-alert',
   other: 'wrench-outline',
+};
+
+export const CHECKLIST_KIND_ICONS: Record<ChecklistKind, IconName> = {
+  winterize: 'snowflake',
+  dewinterize: 'white-balance-sunny',
+  other: 'format-list-checks',
+};
+
+export const CADENCE_ICONS: Record<Cadence, IconName> = {
+  meter: 'speedometer',
+  date: 'calendar',
+  season: 'snowflake',
 };
 
 export const STATUS_APPEARANCES: Record<Status, { icon: IconName; color: ColorName }> = {

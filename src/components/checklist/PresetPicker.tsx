@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
 import type { Option } from '@/components/input/options';
 import { SelectBox } from '@/components/input/Select';
+import { CHECKLIST_KIND_ICONS } from '@/constants/icons';
 import {
   applyPreset,
   CHECKLIST_PRESETS,
@@ -11,7 +12,6 @@ import {
 } from '@/domain/checklist/checklistPresets';
 import type { TemplateFormValues } from '@/domain/checklist/templateForm';
 import { useConfirmation } from '@/hooks/useConfirmation';
-import { CHECKLIST_KIND_ICONS } from './checklistIcons';
 
 const PRESET_OPTIONS: Option<string | null>[] = [
   { value: null, label: 'A blank list', icon: 'file-outline' },

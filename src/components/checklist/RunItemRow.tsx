@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/common/AppText';
 import { Hint } from '@/components/common/Hint';
 import { IconButton } from '@/components/common/IconButton';
+import { CheckboxRow } from '@/components/input/CheckboxRow';
 import { type RunItem, type RunItemKey, toggleRunItem } from '@/domain/checklist/checklistRuns';
 import { useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { joinParts } from '@/utils/text';
-import { CheckboxRow } from './CheckboxRow';
 import { NoteEditor } from './NoteEditor';
 
 interface RunItemRowProps extends RunItemKey {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
+import { CHECKLIST_KIND_ICONS } from '@/constants/icons';
 import type { ChecklistRun } from '@/domain/checklist/checklist';
 import { describeRunDate, formatRunProgress } from '@/domain/checklist/checklistText';
 import { useFormatter } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { CHECKLIST_KIND_ICONS } from './checklistIcons';
 
 interface RunRowProps {
   run: ChecklistRun;

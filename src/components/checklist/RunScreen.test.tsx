@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as checkboxRowModule from '@/components/input/CheckboxRow';
 import type { ChecklistKind } from '@/domain/checklist/checklist';
 import type { Task } from '@/domain/task/task';
 import { buildChecklistTemplate, buildGarage, buildTask } from '@test/builders';
 import { renderApp, restartApp } from '@test/renderApp';
 import { enterText, flushUpdates, pressButton, pressElement } from '@test/userActions';
-import * as checkboxRowModule from './CheckboxRow';
 
 const TAB_URL = '/rigs/rig-1/checklists';
 const ITEM_TEXTS = ['Tanks', 'Heater', 'Bypass', 'Antifreeze', 'Propane'];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
+import { CHECKLIST_KIND_ICONS } from '@/constants/icons';
 import type { TemplateSummary } from '@/domain/checklist/checklistOverview';
 import { findUnfinishedRun, startRun } from '@/domain/checklist/checklistRuns';
 import { describeTemplate, formatRunProgress } from '@/domain/checklist/checklistText';
@@ -11,7 +12,6 @@ import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
-import { CHECKLIST_KIND_ICONS } from './checklistIcons';
 
 interface TemplateRowProps {
   summary: TemplateSummary;

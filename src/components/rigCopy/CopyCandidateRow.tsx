@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 
-import { CheckboxRow } from '@/components/checklist/CheckboxRow';
 import { AppText } from '@/components/common/AppText';
 import { Hint } from '@/components/common/Hint';
 import { ListRow } from '@/components/common/ListRow';
+import { CheckboxRow } from '@/components/input/CheckboxRow';
 import { type CopyCandidate, isCopyable } from '@/domain/rigCopy/copyCandidates';
 import { describeCandidate } from '@/domain/rigCopy/copyText';
 import type { CopyRigs } from '@/domain/rigCopy/taskCopy';

@@ -12,7 +12,7 @@ import { HEMISPHERE_LABELS } from '@/domain/settings/settings';
 import { PRESSURE_UNIT_LABELS } from '@/domain/units';
 import { useGarage } from '@/hooks/useGarage';
 import { useAdapters } from '@/hooks/useServices';
-import { useSettingsUpdate } from '@/hooks/useSettingsUpdate';
+import { useSettingsUpdate } from './useSettingsUpdate';
 
 const PRESSURE_OPTIONS = createOptions(PRESSURE_UNIT_LABELS);
 

@@ -10,7 +10,7 @@ import type { NotificationPermission } from '@/device/reminderScheduler';
 import { useTextContext } from '@/hooks/useGarage';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useAdapters } from '@/hooks/useServices';
-import { useSettingsUpdate } from '@/hooks/useSettingsUpdate';
+import { useSettingsUpdate } from './useSettingsUpdate';
 
 const PERMISSION_LABELS: Record<NotificationPermission, string> = {
   granted: 'On',

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { RecoveryButton } from '@/components/backup/RecoveryButton';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 import { getUserMessage, UserFacingError } from '@/utils/errors';
+import { RecoveryButton } from './RecoveryButton';
 
 export function LoadFailedScreen(): ReactNode {
   const { garageStore } = useServices();

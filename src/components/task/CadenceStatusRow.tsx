@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
-import { STATUS_APPEARANCES } from '@/constants/icons';
+import { CADENCE_ICONS, STATUS_APPEARANCES } from '@/constants/icons';
 import type { CadenceStatus } from '@/domain/task/cadenceStatus';
 import { describeIntervals } from '@/domain/task/intervalText';
 import { describeNextReminder } from '@/domain/task/nextReminderText';
@@ -9,7 +9,6 @@ import type { TaskStatus } from '@/domain/task/taskStatus';
 import { describeCadenceStatus } from '@/domain/task/taskText';
 import { useTextContext } from '@/hooks/useGarage';
 import { useAdapters } from '@/hooks/useServices';
-import { CADENCE_ICONS } from './cadenceIcons';
 
 interface CadenceStatusRowProps {
   cadence: CadenceStatus;

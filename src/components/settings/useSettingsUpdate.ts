@@ -1,6 +1,6 @@
 import type { Settings } from '@/domain/settings/settings';
 import { updateSettings } from '@/domain/settings/settingsChanges';
-import { useCommitWithToast } from './useCommitWithToast';
+import { useCommitWithToast } from '@/hooks/useCommitWithToast';
 
 /** Returns a function that saves the given settings at once. */
 export function useSettingsUpdate(): (fields: Partial<Settings>) => void {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { hasServiceDraft } from '@/lib/serviceDraft';
-import { useAdapters } from './useServices';
+import { useAdapters } from '@/hooks/useServices';
 
 /** Reopens the service form at start if the app was destroyed while its photo picker was open. */
 export function useServiceDraftRecovery(): void {
