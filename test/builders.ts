@@ -132,6 +132,10 @@ export function buildPressureReading(fields: Partial<PressureReading> = {}): Pre
   });
 }
 
+export function buildTemplateItems(texts: readonly string[]): ChecklistTemplate['items'] {
+  return texts.map((text, order) => ({ id: `item-${order + 1}`, text, order }));
+}
+
 export function buildChecklistTemplate(fields: Partial<ChecklistTemplate> = {}): ChecklistTemplate {
   return checklistTemplateSchema.parse({
     id: 'template-1',

@@ -2,6 +2,8 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 
 import { ServicesProvider } from '@/components/shell/ServicesProvider';
+import { toDocumentLocation } from '@/device/fileStore';
+import { PHOTO_DIRECTORY } from '@/domain/fieldSchemas';
 import type { Garage } from '@/domain/garage';
 import { createAppServices } from '@/lib/appServices';
 import { type CalendarDate, toLocalDate } from '@/utils/calendarDate';
@@ -37,6 +39,7 @@ export async function renderApp({
     services,
     getGarage: services.garageStore.getGarage,
     getPathname: rendered.getPathname,
+    listPhotoFiles: () => device.files.listFileNames(toDocumentLocation(PHOTO_DIRECTORY)),
 
     /** Presses the button with `label` in the open native dialog. */
     answerDialog: (label: string) => flushUpdates(() => device.dialogs.pressButton(label)),

@@ -26,6 +26,15 @@ export function pressButton(name: AccessibleName): Promise<void> {
   return pressElement('button', name);
 }
 
+/** Presses every element before the first press has been stored or rendered. */
+export function pressConcurrently(
+  role: 'button' | 'checkbox',
+  names: AccessibleName[],
+): Promise<void> {
+  const elements = names.map((name) => screen.getByRole(role, { name }));
+  return flushUpdates(() => elements.forEach((element) => fireEvent.press(element)));
+}
+
 export function enterText(label: AccessibleName, text: string): Promise<void> {
   const input = screen.getByLabelText(label);
   return flushUpdates(() => fireEvent.changeText(input, text));
@@ -40,4 +49,10 @@ export function setSwitch(name: AccessibleName, value: boolean): Promise<void> {
 export async function selectOption(label: string, optionLabel: AccessibleName): Promise<void> {
   await pressButton(new RegExp(`^${label}, `));
   await pressElement('radio', optionLabel);
+}
+
+/** Navigates from the Garage to a tab of the default rig of `buildGarage`. */
+export async function openRigTab(tabName: string): Promise<void> {
+  await pressButton(/^Big Blue,/);
+  await pressElement('tab', tabName);
 }

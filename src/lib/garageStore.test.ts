@@ -23,7 +23,7 @@ it('applies concurrent commits in order', async () => {
 
 it('keeps the previous state when the write fails', async () => {
   const { store, device } = await createLoadedStore();
-  device.faults.failWhen((method) => method === 'setItem');
+  device.faults.failMethod('setItem');
 
   await expect(store.commitChange(addRig(buildRig()))).rejects.toThrow();
 

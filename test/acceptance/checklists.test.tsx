@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildChecklistTemplate, buildGarage } from '@test/builders';
+import { buildChecklistTemplate, buildGarage, buildTemplateItems } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { enterText, pressButton, pressElement } from '@test/userActions';
 
 const ITEM_TEXTS = ['Dump tanks', 'Drain heater', 'Set bypass', 'Pump antifreeze', 'Close propane'];
 
 it('acceptance check 8: a past run keeps 5 items after its template grows to 6', async () => {
-  const items = ITEM_TEXTS.map((text, order) => ({ id: `item-${order}`, text, order }));
+  const items = buildTemplateItems(ITEM_TEXTS);
   const garage = buildGarage({ checklistTemplates: [buildChecklistTemplate({ items })] });
   const app = await renderApp({ garage, url: '/rigs/rig-1/checklists' });
 

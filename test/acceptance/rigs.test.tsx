@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { toDocumentLocation } from '@/device/fileStore';
-import { PHOTO_DIRECTORY } from '@/domain/fieldSchemas';
 import { selectRigRecords } from '@/domain/rig/rigRecords';
 import {
   buildChecklistRun,
@@ -68,7 +66,7 @@ it('acceptance check 12: deleting a rig removes its records, files and reminders
     checklistRuns: [buildChecklistRun()],
   });
   const app = await renderApp({ garage });
-  const { files, reminderScheduler } = app.device;
+  const { reminderScheduler } = app.device;
   expect(reminderScheduler.pending).toContainEqual(expect.objectContaining({ taskId: 'task-1' }));
   expect(reminderScheduler.pending).toContainEqual(expect.objectContaining({ rigId: 'rig-1' }));
 
@@ -81,7 +79,7 @@ it('acceptance check 12: deleting a rig removes its records, files and reminders
   await app.answerDialog('Delete');
 
   expect(app.getPathname()).toBe('/');
-  expect(await files.listFileNames(toDocumentLocation(PHOTO_DIRECTORY))).toEqual(['jeep.jpg']);
+  expect(await app.listPhotoFiles()).toEqual(['jeep.jpg']);
   expect(reminderScheduler.pending).toMatchObject([{ taskId: 'jeep-task' }]);
   const restartedApp = await restartApp(app.device);
   expect(restartedApp.getGarage()).toEqual(buildGarage(selectRigRecords(garage, 'jeep')));

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGarage, buildServiceEntry } from '@test/builders';
 import { renderApp } from '@test/renderApp';
-import { enterText, pressButton, pressElement } from '@test/userActions';
+import { enterText, openRigTab, pressButton } from '@test/userActions';
 
 async function submitTire(dotCode: string) {
   await pressButton('Add tire');
@@ -13,8 +13,7 @@ async function submitTire(dotCode: string) {
 
 it('acceptance check 7: DOT code 1221 is aged from week 12 of 2021, and 5821 is rejected', async () => {
   const app = await renderApp({ garage: buildGarage() });
-  await pressButton(/^Big Blue,/);
-  await pressElement('tab', 'Tires');
+  await openRigTab('Tires');
 
   await submitTire('1221');
 
@@ -36,8 +35,7 @@ it('acceptance check 9: Costs shows 110.50 for 2026 and 230.50 for all time', as
   ];
   await renderApp({ garage: buildGarage({ serviceEntries }) });
 
-  await pressButton(/^Big Blue,/);
-  await pressElement('tab', 'Costs');
+  await openRigTab('Costs');
 
   expect(screen.getByRole('button', { name: /^Year, 2026/ })).toHaveTextContent(/\$110\.50/);
   expect(screen.getByRole('group', { name: /^All time/ })).toHaveTextContent(/\$230\.50/);

@@ -11,6 +11,10 @@ export class FaultInjector {
     this.shouldFail = predicate;
   }
 
+  failMethod(failingMethod: string): void {
+    this.failWhen((method) => method === failingMethod);
+  }
+
   /** Fails only the call at `callIndex`, counted from now. */
   failAtCall(callIndex: number): void {
     const failingCallCount = this.calls.length + callIndex + 1;

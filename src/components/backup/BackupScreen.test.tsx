@@ -40,7 +40,7 @@ describe('Back up', () => {
 
   it('reports a failed write and shares nothing', async () => {
     const { device } = await renderBackup();
-    device.faults.failWhen((method) => method === 'writeFile');
+    device.faults.failMethod('writeFile');
 
     await pressButton('Export backup');
 

@@ -89,7 +89,7 @@ it('reports missing photos before the restore', async () => {
 
 it('reports a failed commit', async () => {
   const { device, getGarage } = await openBackup(fullBackup);
-  device.faults.failWhen((method) => method === 'setItem');
+  device.faults.failMethod('setItem');
 
   await pressButton('Restore this backup');
 

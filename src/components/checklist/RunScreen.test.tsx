@@ -3,15 +3,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as checkboxRowModule from '@/components/input/CheckboxRow';
 import type { ChecklistKind } from '@/domain/checklist/checklist';
 import type { Task } from '@/domain/task/task';
-import { buildChecklistTemplate, buildGarage, buildTask } from '@test/builders';
+import { buildChecklistTemplate, buildGarage, buildTask, buildTemplateItems } from '@test/builders';
 import { renderApp, restartApp } from '@test/renderApp';
-import { enterText, flushUpdates, pressButton, pressElement } from '@test/userActions';
+import {
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressConcurrently,
+  pressElement,
+} from '@test/userActions';
 
 const TAB_URL = '/rigs/rig-1/checklists';
 const ITEM_TEXTS = ['Tanks', 'Heater', 'Bypass', 'Antifreeze', 'Propane'];
 
 function renderTab(kind: ChecklistKind = 'winterize', tasks: Task[] = []) {
-  const items = ITEM_TEXTS.map((text, order) => ({ id: text, text, order }));
+  const items = buildTemplateItems(ITEM_TEXTS);
   const checklistTemplates = [buildChecklistTemplate({ name: 'Storage', kind, items })];
   return renderApp({ garage: buildGarage({ checklistTemplates, tasks }), url: TAB_URL });
 }
@@ -25,12 +31,6 @@ async function renderRun(kind?: ChecklistKind, tasks?: Task[]) {
 async function enterNote(itemText: string, note: string) {
   await pressButton(`Add note for ${itemText}`);
   await enterText(`Note for ${itemText}`, note);
-}
-
-/** Presses every element before the first press has been stored or rendered. */
-function pressConcurrently(role: 'button' | 'checkbox', names: string[]) {
-  const elements = names.map((name) => screen.getByRole(role, { name }));
-  return flushUpdates(() => elements.forEach((element) => fireEvent.press(element)));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -93,7 +93,7 @@ it('stores concurrent keystrokes in one commit', async () => {
 
 it('reports a tick that could not be stored and leaves the item unchecked', async () => {
   const app = await renderRun();
-  app.device.faults.failWhen((method) => method === 'setItem');
+  app.device.faults.failMethod('setItem');
 
   await pressElement('checkbox', 'Tanks');
 
@@ -103,7 +103,7 @@ it('reports a tick that could not be stored and leaves the item unchecked', asyn
 
 it('keeps a note that could not be stored and retries when the editor closes', async () => {
   const app = await renderRun();
-  app.device.faults.failWhen((method) => method === 'setItem');
+  app.device.faults.failMethod('setItem');
   await enterNote('Tanks', 'Valve sticks');
   await pressButton('Close note for Tanks');
   expect(screen.getByRole('alert', { name: /Couldn’t save this note/ })).toBeOnTheScreen();

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as textBoxModule from '@/components/input/TextBox';
-import { buildChecklistRun, buildChecklistTemplate, buildGarage } from '@test/builders';
+import {
+  buildChecklistRun,
+  buildChecklistTemplate,
+  buildGarage,
+  buildTemplateItems,
+} from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import {
   enterText,
@@ -20,7 +25,7 @@ async function renderNewTemplate() {
 }
 
 async function renderExistingTemplate() {
-  const items = ['A', 'B', 'C'].map((text, order) => ({ id: `item-${text}`, text, order }));
+  const items = buildTemplateItems(['A', 'B', 'C']);
   const garage = buildGarage({
     checklistTemplates: [buildChecklistTemplate({ items })],
     checklistRuns: [buildChecklistRun()],

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGarage, buildRig, buildServiceEntry } from '@test/builders';
 import { renderApp } from '@test/renderApp';
-import { pressButton, pressElement, selectOption } from '@test/userActions';
+import { openRigTab, pressButton, pressElement, selectOption } from '@test/userActions';
 
 const GARAGE = buildGarage({
   rigs: [buildRig(), buildRig({ id: 'rig-2', name: 'Jeep' })],
@@ -27,8 +27,7 @@ const GARAGE = buildGarage({
 
 async function renderCostsTab() {
   const app = await renderApp({ garage: GARAGE });
-  await pressButton(/^Big Blue,/);
-  await pressElement('tab', 'Costs');
+  await openRigTab('Costs');
   return app;
 }
 

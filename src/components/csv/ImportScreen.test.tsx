@@ -56,7 +56,7 @@ it('undoes an import and keeps the earlier entries', async () => {
 
 it('keeps the preview when the write fails', async () => {
   const app = await openPreview(readCsvFixture('lubelogger.csv'));
-  app.device.faults.failWhen((method) => method === 'setItem');
+  app.device.faults.failMethod('setItem');
 
   await pressButton('Import 2 entries');
 

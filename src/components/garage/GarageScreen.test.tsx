@@ -9,7 +9,7 @@ import {
   buildTire,
 } from '@test/builders';
 import { renderApp } from '@test/renderApp';
-import { pressButton, pressElement } from '@test/userActions';
+import { openRigTab, pressButton } from '@test/userActions';
 
 const okTask = buildTask({ dateInterval: 12, dateLeadDays: 14, lastDoneDate: '2025-08-01' });
 
@@ -52,8 +52,7 @@ it('refreshes the counts when the app returns to the foreground on a later date'
 
 it('returns to the Garage from any tab of a rig', async () => {
   const app = await renderApp({ garage: buildGarage() });
-  await pressButton(/^Big Blue,/);
-  await pressElement('tab', 'Tires');
+  await openRigTab('Tires');
   expect(app.getPathname()).toBe('/rigs/rig-1/tires');
 
   await pressButton('Back');

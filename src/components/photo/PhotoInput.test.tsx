@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { toDocumentLocation } from '@/device/fileStore';
 import { buildGarage } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { enterText, flushUpdates, pressButton } from '@test/userActions';
@@ -9,10 +8,7 @@ async function openServiceForm() {
   const app = await renderApp({ garage: buildGarage(), url: '/services/new?rigId=rig-1' });
   app.device.photoPicker.urisToPick = ['file:///a.heic', 'file:///b.heic'];
   await enterText('Description', 'Wipers');
-  return {
-    ...app,
-    listPhotoFiles: () => app.device.files.listFileNames(toDocumentLocation('photos')),
-  };
+  return app;
 }
 
 /** Delays encoding until the returned function is called. */

@@ -77,7 +77,7 @@ it('clears the selection when the source rig changes', async () => {
 it('keeps the selection and copies nothing when the write fails', async () => {
   const app = await renderCopyScreen();
   await pressButton('Select all');
-  app.device.faults.failWhen((method) => method === 'setItem');
+  app.device.faults.failMethod('setItem');
 
   await pressButton('Copy 2 tasks and 1 checklist');
 

@@ -10,7 +10,6 @@ import {
   pressElement,
   selectOption,
 } from '@test/userActions';
-import { toDocumentLocation } from '@/device/fileStore';
 
 const LOG_URL = '/rigs/rig-1/log';
 const OIL_ROW = 'Oil change, May 9 · 40,000 mi · 1 receipt, $84.10';
@@ -139,7 +138,7 @@ describe('service detail', () => {
     await pressButton('Oil and filter, Last done May 9, 2026');
 
     expect(app.getPathname()).toBe('/tasks/task-1');
-    expect(await app.device.files.listFileNames(toDocumentLocation('photos'))).toEqual([]);
+    expect(await app.listPhotoFiles()).toEqual([]);
   });
 
   it('asks to check a task that an edit unlinks', async () => {

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildGarage, buildMeterReading, buildServiceEntry, buildTask } from '@test/builders';
 import { renderApp, restartApp } from '@test/renderApp';
 import { enterText, pressButton, pressElement, selectOption } from '@test/userActions';
-import { toDocumentLocation } from '@/device/fileStore';
 
 const NEW_SERVICE_URL = '/services/new?rigId=rig-1';
 
@@ -29,7 +28,6 @@ const garage = buildGarage({
 const renderForm = (params = 'taskIds=task-1') =>
   renderApp({ garage, url: `${NEW_SERVICE_URL}&${params}` });
 const getNewEntry = (app) => app.getGarage().serviceEntries[1];
-const listPhotoFiles = (app) => app.device.files.listFileNames(toDocumentLocation('photos'));
 
 it('saves every field, with the suggested shop and parts', async () => {
   const app = await renderForm();
@@ -175,7 +173,7 @@ describe('draft recovery', () => {
 
     expect(getNewEntry(app)).toMatchObject({ costCents: 8640, taskIds: ['task-1'] });
     expect(app.getGarage().receiptPhotos).toHaveLength(2);
-    expect(await listPhotoFiles(app)).toHaveLength(2);
+    expect(await app.listPhotoFiles()).toHaveLength(2);
   });
 
   it('updates the same entry after an interrupted edit', async () => {
@@ -192,7 +190,7 @@ describe('draft recovery', () => {
     await pressButton('Close');
     await app.answerDialog('Discard');
 
-    expect(await listPhotoFiles(app)).toEqual([]);
+    expect(await app.listPhotoFiles()).toEqual([]);
     expect((await restartApp(app.device)).getPathname()).toBe('/');
   });
 
@@ -206,10 +204,10 @@ describe('draft recovery', () => {
 
   it('adds the photo even if the draft cannot be stored', async () => {
     const app = await renderForm();
-    app.device.faults.failWhen((method) => method === 'setItem');
+    app.device.faults.failMethod('setItem');
 
     await pressButton('Take photo');
 
-    expect(await listPhotoFiles(app)).toHaveLength(1);
+    expect(await app.listPhotoFiles()).toHaveLength(1);
   });
 });

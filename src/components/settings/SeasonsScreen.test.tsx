@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildGarage } from '@test/builders';
 import { renderApp } from '@test/renderApp';
-import { flushUpdates, pressButton, pressElement, selectOption } from '@test/userActions';
+import { pressButton, pressConcurrently, pressElement, selectOption } from '@test/userActions';
 
 async function renderChangedForm() {
   const app = await renderApp({ garage: buildGarage(), url: '/settings' });
@@ -38,7 +38,7 @@ it('rejects start months that are out of order', async () => {
 
 it('keeps the form and the stored settings when the write fails', async () => {
   const app = await renderChangedForm();
-  app.device.faults.failWhen((method) => method === 'setItem');
+  app.device.faults.failMethod('setItem');
 
   await pressButton('Save');
 
@@ -51,12 +51,8 @@ it('saves once on a double tap', async () => {
   const app = await renderChangedForm();
   const commitListener = jest.fn();
   app.services.garageStore.addCommitListener(commitListener);
-  const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await flushUpdates(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await pressConcurrently('button', ['Save', 'Save']);
 
   expect(commitListener).toHaveBeenCalledTimes(1);
 });

@@ -30,7 +30,7 @@ it('reschedules pending reminders to a new reminder hour', async () => {
 
 it('reports a failed write and keeps the previous setting', async () => {
   const { device } = await renderApp({ url: '/settings' });
-  device.faults.failWhen((method) => method === 'setItem');
+  device.faults.failMethod('setItem');
 
   await selectOption('Pressure', 'kPa');
 

@@ -11,7 +11,7 @@ import { toLocalDate } from '@/utils/calendarDate';
 const RECOVER_LABEL = 'Recover records from Jun 10, 2026';
 
 const STORE_FAULTS: Record<string, (device: FakeDevice) => unknown> = {
-  'a failed read': ({ faults }) => faults.failWhen((method) => method === 'getItem'),
+  'a failed read': ({ faults }) => faults.failMethod('getItem'),
   'invalid JSON': ({ storage }) => storage.values.set('tasks/1/0', '[{"id":'),
   'a missing manifest': ({ storage }) => storage.values.delete('manifest'),
 };
@@ -67,7 +67,7 @@ it('opens the garage when Retry succeeds', async () => {
 it('offers recovery again after a failed recovery', async () => {
   const device = await createDeviceWithSnapshot();
   device.storage.values.clear();
-  device.faults.failWhen((method) => method === 'setItem');
+  device.faults.failMethod('setItem');
   const { answerDialog } = await renderApp({ device });
 
   await pressButton(RECOVER_LABEL);

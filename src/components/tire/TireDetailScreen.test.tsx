@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGarage, buildPressureReading, buildSettings, buildTire, TODAY } from '@test/builders';
 import { renderApp } from '@test/renderApp';
-import { enterText, pressButton, pressElement } from '@test/userActions';
+import { enterText, openRigTab, pressButton } from '@test/userActions';
 
 const TIRES = [buildTire({ brand: 'Toyo' }), buildTire({ id: 'tire-2', position: 'Front right' })];
 const READINGS = [
@@ -14,8 +14,7 @@ async function renderDetail(settings = buildSettings()) {
   const app = await renderApp({
     garage: buildGarage({ tires: TIRES, pressureReadings: READINGS, settings }),
   });
-  await pressButton(/^Big Blue,/);
-  await pressElement('tab', 'Tires');
+  await openRigTab('Tires');
   await pressButton(/^Front left,/);
   return app;
 }

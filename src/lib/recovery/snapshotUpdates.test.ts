@@ -79,7 +79,7 @@ it('writes nothing on a fresh install', async () => {
 it('retries a failed write when the app next leaves the foreground', async () => {
   const { commitChange, device, enterBackground, readTaskIds } = await startUpdates(buildGarage());
   await enterBackground();
-  device.faults.failWhen((method) => method === 'writeFile');
+  device.faults.failMethod('writeFile');
   await commitChange(addTask, 'import');
   device.faults.clearFaults();
 

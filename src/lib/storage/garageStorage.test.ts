@@ -88,7 +88,7 @@ it('resolves a save that changes no collection', async () => {
 
 it('resolves a committed save whose removal of the old revision fails', async () => {
   const { storage, garageStorage, garage } = await createSavedStorage();
-  storage.faults.failWhen((method) => method === 'removeItem');
+  storage.faults.failMethod('removeItem');
 
   await expect(garageStorage.saveGarage(addRecords(garage))).resolves.toBeUndefined();
 });
