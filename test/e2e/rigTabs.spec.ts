@@ -59,7 +59,8 @@ test('six tires are added consecutively and their pressures are logged on one sc
   await getButton(page, 'Log pressure').click();
   for (const [index, psi] of ['80', '80', '80', '68', '80', '79'].entries()) {
     await expect(page.getByRole('textbox', { name: TIRE_POSITIONS[index] })).toBeFocused();
-    await page.keyboard.type(psi);
+    // react-native-web applies `selectTextOnFocus` on a timer, which can fire between keystrokes.
+    await page.keyboard.insertText(psi);
     await page.keyboard.press('Enter');
   }
   await getButton(page, 'Save').click();
