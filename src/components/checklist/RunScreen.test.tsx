@@ -35,7 +35,7 @@ async function enterNote(itemText: string, note: string) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('resumes a run with its ticks and an unclosed note after a restart', async () => {
+it('resumes a run with its checked items and an unclosed note after a restart', async () => {
   const app = await renderRun();
   await pressElement('checkbox', 'Heater');
   await enterNote('Heater', 'Anode about half gone ');
@@ -57,7 +57,7 @@ it('starts one run and opens one screen on a double tap', async () => {
   expect(app.getPathname()).toBe(TAB_URL);
 });
 
-it('applies every one of several concurrent ticks', async () => {
+it('applies every one of several concurrent toggles', async () => {
   const app = await renderRun();
 
   await pressConcurrently('checkbox', ['Tanks', 'Heater', 'Heater', 'Bypass']);
@@ -66,7 +66,7 @@ it('applies every one of several concurrent ticks', async () => {
   expect(screen.getByText('2 of 5 done')).toBeOnTheScreen();
 });
 
-it('renders no other row on a tick or a keystroke', async () => {
+it('renders no other row on a toggle or a keystroke', async () => {
   const rowSpy = jest.spyOn(checkboxRowModule, 'CheckboxRow');
   await renderRun();
   rowSpy.mockClear();
@@ -91,7 +91,7 @@ it('stores concurrent keystrokes in one commit', async () => {
   expect(app.getRun()?.items[0]?.note).toBe('Dry');
 });
 
-it('reports a tick that could not be stored and leaves the item unchecked', async () => {
+it('reports a toggle that could not be stored and leaves the item unchecked', async () => {
   const app = await renderRun();
   app.device.faults.failMethod('setItem');
 
