@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 
 /** A `YYYY-MM-DD` date with no time zone. String order is chronological order. */
@@ -16,7 +16,7 @@ export function toCalendarDate(instant: Date | Timestamp): CalendarDate {
 
 /** Returns the instant at which `hour` starts on `date` in the device's time zone. */
 export function toLocalDate(date: CalendarDate, hour = 12): Date {
-  return new Date(getYear(date), getMonth(date) - 1, Number(date.slice(8, 10)), hour);
+  return new Date(getYear(date), getMonth(date) - 1, getDay(date), hour);
 }
 
 export function getYear(date: CalendarDate): number {
@@ -26,6 +26,10 @@ export function getYear(date: CalendarDate): number {
 /** Returns the month of `date`, from 1 to 12. */
 export function getMonth(date: CalendarDate): number {
   return Number(date.slice(5, 7));
+}
+
+function getDay(date: CalendarDate): number {
+  return Number(date.slice(8, 10));
 }
 
 export function getFirstDayOfMonth(year: number, month: number): CalendarDate {
@@ -41,9 +45,14 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
   return toCalendarDate(addMonths(toLocalDate(date), monthCount));
 }
 
+/** Every UTC day has the same length, so two such times differ by whole days. */
+function toUtcTime(date: CalendarDate): number {
+  return Date.UTC(getYear(date), getMonth(date) - 1, getDay(date));
+}
+
 /** Returns the number of days from `startDate` to `endDate`; negative if `endDate` is earlier. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  return (toUtcTime(endDate) - toUtcTime(startDate)) / millisecondsInDay;
 }
 
 export function clampDate(

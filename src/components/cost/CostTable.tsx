@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type CellRendererProps, FlatList, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/common/AppText';
@@ -12,9 +12,21 @@ import { useTextContext } from '@/hooks/useGarage';
 import { Amounts } from './Amounts';
 
 const NAME_LINE_COUNT = 2;
+const INITIAL_COLUMN_COUNT = 4;
+/** In viewport widths. */
+const WINDOW_SIZE = 5;
 
 function getCellVariant({ rigId }: CostCell): TextVariant {
   return rigId === null ? 'detailStrong' : 'detail';
+}
+
+/** Lets a few columns grow to the width of the card. */
+function ColumnFrame({ children, onLayout }: CellRendererProps<unknown>): ReactNode {
+  return (
+    <View onLayout={onLayout} style={styles.fill}>
+      {children}
+    </View>
+  );
 }
 
 interface CostTableProps {
@@ -48,9 +60,18 @@ export function CostTable({ columns }: CostTableProps): ReactNode {
             </View>
           ))}
         </View>
-        <ScrollView horizontal tabIndex={0} persistentScrollbar contentContainerStyle={styles.fill}>
-          {columns.map(({ label, cells }) => (
-            <View key={label} style={styles.fill}>
+        <FlatList
+          horizontal
+          tabIndex={0}
+          persistentScrollbar
+          contentContainerStyle={styles.fill}
+          data={columns}
+          keyExtractor={({ label }) => label}
+          initialNumToRender={INITIAL_COLUMN_COUNT}
+          windowSize={WINDOW_SIZE}
+          CellRendererComponent={ColumnFrame}
+          renderItem={({ item: { label, cells } }) => (
+            <>
               <View aria-hidden style={styles.header}>
                 <Hint align="right">{label}</Hint>
               </View>
@@ -73,9 +94,9 @@ export function CostTable({ columns }: CostTableProps): ReactNode {
                   )}
                 </View>
               ))}
-            </View>
-          ))}
-        </ScrollView>
+            </>
+          )}
+        />
       </View>
     </Card>
   );

@@ -14,17 +14,37 @@ interface WorkFieldsProps {
   form: ServiceForm;
 }
 
-export function WorkFields({ form }: WorkFieldsProps): ReactNode {
+function PartsField({ form }: WorkFieldsProps): ReactNode {
   const { control } = form;
-  const { tasks, serviceEntries } = useGarage('tasks', 'serviceEntries');
-  const [id, rigId, taskIds, parts] = useWatch({
-    control,
-    name: ['id', 'rigId', 'taskIds', 'parts'],
-  });
+  const { serviceEntries } = useGarage('serviceEntries');
+  const [id, taskIds, parts] = useWatch({ control, name: ['id', 'taskIds', 'parts'] });
   const previousParts = useMemo(
     () => suggestParts(serviceEntries, { id, taskIds }),
     [serviceEntries, id, taskIds],
   );
+
+  return (
+    <FieldWithSuggestions
+      field={<TextField control={control} name="parts" label="Parts" multiline />}
+    >
+      {parts === '' && previousParts !== '' && (
+        <Chip
+          icon="history"
+          label={`Same as last time: ${previousParts}`}
+          onPress={() => form.setValue('parts', previousParts, { shouldDirty: true })}
+        />
+      )}
+    </FieldWithSuggestions>
+  );
+}
+
+export function WorkFields({ form }: WorkFieldsProps): ReactNode {
+  const { control } = form;
+  const { tasks } = useGarage('tasks');
+  const [rigId, taskIds] = useWatch({
+    control,
+    name: ['rigId', 'taskIds'],
+  });
 
   return (
     <>
@@ -37,17 +57,7 @@ export function WorkFields({ form }: WorkFieldsProps): ReactNode {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
-      <FieldWithSuggestions
-        field={<TextField control={control} name="parts" label="Parts" multiline />}
-      >
-        {parts === '' && previousParts !== '' && (
-          <Chip
-            icon="history"
-            label={`Same as last time: ${previousParts}`}
-            onPress={() => form.setValue('parts', previousParts, { shouldDirty: true })}
-          />
-        )}
-      </FieldWithSuggestions>
+      <PartsField form={form} />
       <TextField control={control} name="notes" label="Notes" multiline />
     </>
   );

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { RIG_SYSTEM_ICONS, STATUS_APPEARANCES } from '@/constants/icons';
 import type { Status } from '@/domain/task/cadenceStatus';
+import type { Task } from '@/domain/task/task';
 import type { TaskStatus } from '@/domain/task/taskStatus';
 import { describeTaskStatus } from '@/domain/task/taskText';
 import { openServiceForm } from '@/hooks/navigation';
@@ -19,23 +20,22 @@ interface TaskRowProps {
   status?: Status;
 }
 
-export function TaskRow({
-  taskStatus,
+interface TaskRowContentProps extends Required<Omit<TaskRowProps, 'taskStatus'>> {
+  task: Task;
+}
+
+/** Memoized by value, because each derivation of a list creates new `TaskStatus` objects. */
+const TaskRowContent = memo(function TaskRowContent({
+  task,
   subtitle,
   statusText,
-  status = taskStatus.status,
-}: TaskRowProps): ReactNode {
-  const { task } = taskStatus;
-  const textContext = useTextContext();
-
+  status,
+}: TaskRowContentProps): ReactNode {
   return (
     <ListRow
       icon={RIG_SYSTEM_ICONS[task.system]}
       title={task.title}
-      status={{
-        text: statusText ?? describeTaskStatus(taskStatus, textContext),
-        color: STATUS_APPEARANCES[status].color,
-      }}
+      status={{ text: statusText, color: STATUS_APPEARANCES[status].color }}
       subtitle={subtitle}
       onPress={() => openTaskDetail(task.id)}
       action={
@@ -47,6 +47,18 @@ export function TaskRow({
           onPress={() => openServiceForm(task.rigId, [task.id])}
         />
       }
+    />
+  );
+});
+
+export function TaskRow({ taskStatus, subtitle, statusText, status }: TaskRowProps): ReactNode {
+  const textContext = useTextContext();
+  return (
+    <TaskRowContent
+      task={taskStatus.task}
+      subtitle={subtitle}
+      statusText={statusText ?? describeTaskStatus(taskStatus, textContext)}
+      status={status ?? taskStatus.status}
     />
   );
 }

@@ -117,6 +117,7 @@ export function saveReading(
   decreaseCauses: DecreaseCauses = {},
 ): Garage {
   let result = writeReading(preserveInitialValues(garage, input), input);
+  if (Object.keys(decreaseCauses).length === 0) return result;
   for (const conflict of findReadingConflicts(garage, input)) {
     const { kind, meterKind, previousValue } = conflict;
     if (kind !== 'decrease') continue;

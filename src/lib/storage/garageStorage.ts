@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import type { KeyValueStorage } from '@/device/keyValueStorage';
 import { type Garage, garageSchema } from '@/domain/garage';
 import { logError } from '@/utils/errors';
@@ -44,7 +46,7 @@ export function createGarageStorage(storage: KeyValueStorage): GarageStorage {
     const entries = await Promise.all(
       GARAGE_KEYS.map(async (key) => [key, await readCollection(manifest, key)]),
     );
-    stored = { garage: garageSchema.parse(Object.fromEntries(entries)), manifest };
+    stored = { garage: z.compile(garageSchema).parse(Object.fromEntries(entries)), manifest };
     return stored.garage;
   }
 
