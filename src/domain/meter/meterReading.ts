@@ -27,3 +27,9 @@ export const meterReadingSchema = z.object({
   replacedGenHours: allowMissing(nonNegativeSchema),
 });
 export type MeterReading = z.infer<typeof meterReadingSchema>;
+
+export type MeterValues = Record<MeterKind, number | null>;
+
+export function isEmptyReading(values: MeterValues): boolean {
+  return METER_KINDS.every((meterKind) => values[meterKind] === null);
+}

@@ -3,7 +3,7 @@ import { convertDistance, type DistanceUnit } from '@/domain/units';
 import type { TextContext } from '@/domain/textContext';
 import type { Formatter } from '@/utils/formatter';
 import { joinParts } from '@/utils/text';
-import type { MeterKind } from './meterReading';
+import type { MeterKind, MeterValues } from './meterReading';
 import { getMeterKinds } from './rigMeters';
 
 type MeterUnit = DistanceUnit | 'h';
@@ -45,11 +45,7 @@ export function formatMeterWithConversion(
 }
 
 /** Returns "44,600 mi · 312 h" for a rig's meters, a reading or a service entry. */
-export function describeRigMeters(
-  rig: Rig,
-  values: Record<MeterKind, number | null>,
-  context: TextContext,
-): string {
+export function describeRigMeters(rig: Rig, values: MeterValues, context: TextContext): string {
   return joinParts(
     getMeterKinds(rig).map((meterKind) => {
       const value = values[meterKind];

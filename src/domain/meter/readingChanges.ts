@@ -2,7 +2,14 @@ import type { Garage } from '@/domain/garage';
 import type { Rig } from '@/domain/rig/rig';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { findById, getById, mapRecords, removeRecords, upsertRecord } from '@/utils/records';
-import { METER_KINDS, type MeterKind, type MeterReading, meterReadingSchema } from './meterReading';
+import {
+  isEmptyReading,
+  METER_KINDS,
+  type MeterKind,
+  type MeterReading,
+  meterReadingSchema,
+  type MeterValues,
+} from './meterReading';
 import { getReplacedValue, recordReplacement, reviseReplacement } from './meterReplacement';
 import {
   findReadingConflicts,
@@ -16,12 +23,6 @@ export type DecreaseCause = 'mistake' | 'replacement';
 
 /** The owner's explanation for each meter whose value decreased. */
 export type DecreaseCauses = Partial<Record<MeterKind, DecreaseCause>>;
-
-export type MeterValues = Record<MeterKind, number | null>;
-
-export function isEmptyReading(values: MeterValues): boolean {
-  return METER_KINDS.every((meterKind) => values[meterKind] === null);
-}
 
 /**
  * Returns a reading that becomes the rig's current one. Its date is `today`, unless a change of

@@ -8,8 +8,12 @@ import {
 import type { CalendarDate } from '@/utils/calendarDate';
 import type { Formatter } from '@/utils/formatter';
 import type { NumberSeparators } from '@/utils/parseNumber';
-import { METER_VALUE_RULES, type MeterKind } from './meterReading';
-import { isEmptyReading, type MeterValues } from './readingChanges';
+import {
+  isEmptyReading,
+  METER_VALUE_RULES,
+  type MeterKind,
+  type MeterValues,
+} from './meterReading';
 
 export type MeterInputs = Record<MeterKind, string>;
 

@@ -1,6 +1,5 @@
 import { COLLECTION_NAMES, type Garage } from '@/domain/garage';
-import type { MeterKind } from '@/domain/meter/meterReading';
-import type { MeterValues } from '@/domain/meter/readingChanges';
+import type { MeterKind, MeterValues } from '@/domain/meter/meterReading';
 import type { RigMeters } from '@/domain/meter/rigMeters';
 import { collectIds, findById, removeRecords, upsertRecord } from '@/utils/records';
 import { isTrailer, type Rig } from './rig';

@@ -1,5 +1,5 @@
+import { isEmptyReading } from '@/domain/meter/meterReading';
 import { formatMeterValue, getMeterUnit } from '@/domain/meter/meterText';
-import { isEmptyReading } from '@/domain/meter/readingChanges';
 import { getMeterKinds } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
 import { RIG_SYSTEM_LABELS } from '@/domain/rig/rigSystem';

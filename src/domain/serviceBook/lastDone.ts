@@ -1,4 +1,4 @@
-import type { MeterKind } from '@/domain/meter/meterReading';
+import type { MeterValues } from '@/domain/meter/meterReading';
 import { compareSystems } from '@/domain/rig/rigSystem';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import type { Task } from '@/domain/task/task';
@@ -6,10 +6,10 @@ import type { Task } from '@/domain/task/task';
 export interface LastDone {
   task: Task;
   /** The readings on `task.lastDoneDate`, where they are known. */
-  meters: Record<MeterKind, number | null>;
+  meters: MeterValues;
 }
 
-function getBaselineMeters(task: Task, entry: ServiceEntry | undefined): LastDone['meters'] {
+function getBaselineMeters(task: Task, entry: ServiceEntry | undefined): MeterValues {
   const meters = { odometer: entry?.odometer ?? null, genHours: entry?.genHours ?? null };
   // With a `meterOffset`, `lastDoneMeter` is the first reading of a replacement meter.
   if (task.meterKind && task.meterOffset === 0) meters[task.meterKind] ??= task.lastDoneMeter;
