@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { openServiceForm } from '@/hooks/navigation';
+import { openServiceForm } from './serviceNavigation';
 
 interface LogServiceButtonProps {
   rigId: string;

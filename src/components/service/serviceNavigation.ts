@@ -3,6 +3,11 @@ import { router } from 'expo-router';
 import type { Task } from '@/domain/task/task';
 import { closeScreen } from '@/hooks/navigation';
 
+/** Opens Log service for the rig with `rigId`, with the tasks in `taskIds` linked. */
+export function openServiceForm(rigId: string, taskIds: readonly string[] = []): void {
+  router.navigate({ pathname: '/services/new', params: { rigId, taskIds: taskIds.join(',') } });
+}
+
 /** Replaces the current screen with the review of `tasks`, or closes it if `tasks` is empty. */
 export function closeOrReviewTasks(rigId: string, tasks: readonly Task[]): void {
   if (tasks.length === 0) return closeScreen();

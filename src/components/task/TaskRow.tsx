@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
+import { openServiceForm } from '@/components/service/serviceNavigation';
 import { RIG_SYSTEM_ICONS, STATUS_APPEARANCES } from '@/constants/icons';
 import type { Status } from '@/domain/task/cadenceStatus';
 import type { Task } from '@/domain/task/task';
 import type { TaskStatus } from '@/domain/task/taskStatus';
 import { describeTaskStatus } from '@/domain/task/taskText';
-import { openServiceForm } from '@/hooks/navigation';
 import { useTextContext } from '@/hooks/useGarage';
 import { openTaskDetail } from './taskNavigation';
 
