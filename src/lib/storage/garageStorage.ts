@@ -17,7 +17,7 @@ import {
 } from './manifest';
 
 /** Persists a garage atomically. Calls must not overlap. */
-export interface GarageStorage {
+interface GarageStorage {
   /** Resolves to `null` if there is no manifest. Rejects, without writing, on unreadable data. */
   loadGarage(): Promise<Garage | null>;
   /** Writes the collections of `garage` that differ, by identity, from the stored ones. */
