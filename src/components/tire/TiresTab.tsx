@@ -8,8 +8,9 @@ import { listInstalledTires, listRemovedTires } from '@/domain/tire/rigTires';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useGarage } from '@/hooks/useGarage';
 import { useTabRig } from '@/hooks/useTabRig';
+import { InstalledTireSection } from './InstalledTireSection';
 import { LogPressureFooter } from './LogPressureFooter';
-import { InstalledTireSection, RemovedTireSection } from './TireSections';
+import { RemovedTireSection } from './RemovedTireSection';
 
 export function TiresTab(): ReactNode {
   const rigId = useTabRig().id;
