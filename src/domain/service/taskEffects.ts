@@ -3,7 +3,7 @@ import { getSeasonDone } from '@/domain/task/seasonCadence';
 import { hasDateInterval, hasMeterCadence, hasSeasonCadence, type Task } from '@/domain/task/task';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { type BaselineSource, setBaseline } from './serviceBaseline';
-import { sortNewestFirst } from './serviceLog';
+import { listTaskEntries } from './serviceLog';
 
 /** By task ID. `null` means that the task does not repeat. */
 export type NextDueDates = Record<string, CalendarDate | null>;
@@ -69,11 +69,8 @@ function reviseBaseline(task: Task, service: BaselineSource, garage: BaselineRec
   const revisedTask = setBaseline({ ...task, lastSeasonDone }, service, garage);
 
   // An earlier date can make another service the task's most recent one.
-  const [laterEntry] = sortNewestFirst(
-    garage.serviceEntries.filter(
-      ({ id, date, taskIds }) =>
-        date > service.date && id !== service.id && taskIds.includes(task.id),
-    ),
+  const laterEntry = listTaskEntries(garage.serviceEntries, task.id).find(
+    ({ id, date }) => date > service.date && id !== service.id,
   );
   return laterEntry ? setBaseline(revisedTask, laterEntry, garage) : revisedTask;
 }
