@@ -25,6 +25,8 @@ interface Cell<Item> {
 const TITLE_INDEX = -1;
 /** FlashList would otherwise anchor the old first row and hide a row inserted above it. */
 const SCROLL_ANCHORING = { disabled: true };
+/** Fills a phone screen in one render pass. The default is two rows a pass. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Item>[] {
   const cells: Cell<Item>[] = [];
@@ -40,18 +42,16 @@ function getCellType({ index }: Cell<unknown>): string {
   return index === TITLE_INDEX ? 'title' : 'row';
 }
 
-interface RowCellProps<Item> {
+interface RowProps<Item> {
   item: Item;
-  isFirst: boolean;
-  isLast: boolean;
   renderRow: (item: Item) => ReactNode;
 }
 
-function RowCell<Item>({ item, isFirst, isLast, renderRow }: RowCellProps<Item>): ReactNode {
-  return <View style={styles.row(isFirst, isLast)}>{renderRow(item)}</View>;
+function Row<Item>({ item, renderRow }: RowProps<Item>): ReactNode {
+  return renderRow(item);
 }
 
-const MemoizedRowCell = memo(RowCell) as typeof RowCell;
+const MemoizedRow = memo(Row) as typeof Row;
 
 /** A virtualized list whose sections look like titled cards. */
 export function GroupedList<Item>({
@@ -82,7 +82,9 @@ export function GroupedList<Item>({
         );
       const isLast = index === section.items.length - 1;
       return (
-        <MemoizedRowCell item={item} isFirst={index === 0} isLast={isLast} renderRow={renderRow} />
+        <View style={styles.row(index === 0, isLast)}>
+          <MemoizedRow item={item} renderRow={renderRow} />
+        </View>
       );
     },
     [renderRow],
@@ -95,6 +97,7 @@ export function GroupedList<Item>({
       getItemType={getCellType}
       renderItem={renderCell}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      overrideProps={OVERRIDE_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

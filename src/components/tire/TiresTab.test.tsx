@@ -163,3 +163,15 @@ describe('Log pressure', () => {
     expect(screen.getByLabelText('Front right').props).toBe(previousProps);
   });
 });
+
+it('lists six removed tires until the user asks for all', async () => {
+  const tires = Array.from({ length: 8 }, (_, index) =>
+    buildTire({ id: `tire-${index}`, removed: true }),
+  );
+  await renderApp({ garage: buildGarage({ tires }), url: TIRES_URL });
+  expect(screen.getAllByText('Front left')).toHaveLength(6);
+
+  await pressButton('Show all 8');
+
+  expect(screen.getAllByText('Front left')).toHaveLength(8);
+});

@@ -22,6 +22,12 @@ describe('a new reading', () => {
     expect(listConflictKinds([{ odometer: 44_600 }], { odometer: 44_600 })).toEqual([]);
   });
 
+  it('accepts a value that precedes the first reading', () => {
+    expect(
+      listConflictKinds([{ odometer: 44_600 }], { date: '2025-06-01', odometer: 41_000 }),
+    ).toEqual([]);
+  });
+
   it('reports a decrease on each meter', () => {
     const kinds = listConflictKinds([{ odometer: 44_600, genHours: 10.4 }], {
       odometer: 0,

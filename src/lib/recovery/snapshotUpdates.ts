@@ -9,12 +9,9 @@ import { hasSnapshot, writeSnapshot } from './snapshotFile';
 
 function hasDeletion({ previous, next }: Commit): boolean {
   return COLLECTION_NAMES.some((name) => {
-    const nextRecords = next[name];
-    // An edit or an append keeps every ID at its index.
-    return (
-      previous[name] !== nextRecords &&
-      previous[name].some((record, index) => record.id !== nextRecords[index]?.id)
-    );
+    // Records are only appended, so any deletion moves or removes the one that was last.
+    const lastIndex = previous[name].length - 1;
+    return previous[name][lastIndex]?.id !== next[name][lastIndex]?.id;
   });
 }
 

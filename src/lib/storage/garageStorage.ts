@@ -39,7 +39,6 @@ export function createGarageStorage(storage: KeyValueStorage): GarageStorage {
   }
 
   async function loadGarage(): Promise<Garage | null> {
-    stored = null;
     const manifestText = await storage.getItem(MANIFEST_KEY);
     if (manifestText === null) return null;
     const manifest = parseManifest(manifestText);
