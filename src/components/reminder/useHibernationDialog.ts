@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import * as z from 'zod';
 
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useAdapters } from '@/hooks/useServices';
