@@ -5,12 +5,11 @@ import {
   toggleRunItem,
 } from '@/domain/checklist/checklistRuns';
 import { deleteTemplate } from '@/domain/checklist/checklistTemplates';
-import { removeImportedEntries } from '@/domain/csv/importChanges';
 import type { CollectionName, Garage } from '@/domain/garage';
 import { deleteReading, saveReading } from '@/domain/meter/readingChanges';
 import { deleteRig, saveRig } from '@/domain/rig/rigChanges';
 import { convertRigDistances } from '@/domain/rig/unitConversion';
-import { deleteServiceEntry, updateServiceEntry } from '@/domain/service/serviceChanges';
+import { deleteServiceEntries, updateServiceEntry } from '@/domain/service/serviceChanges';
 import { DEFAULT_START_MONTHS } from '@/domain/settings/settings';
 import { updateSettings } from '@/domain/settings/settingsChanges';
 import { deleteTask, setTaskArchived, skipSeason } from '@/domain/task/taskChanges';
@@ -67,11 +66,10 @@ export const EDITS: Record<string, RandomChange> = {
     finishRun(garage, run.id, toLocalDate(date).toISOString()),
   ),
   restoreTire: bindRecordId('tires', restoreTire),
-  undoImport: bindRecordId('serviceEntries', (garage, id) => removeImportedEntries(garage, [id])),
   deleteRig: bindRecordId('rigs', deleteRig),
   deleteReading: bindRecordId('meterReadings', deleteReading),
   deleteTask: bindRecordId('tasks', deleteTask),
-  deleteService: bindRecordId('serviceEntries', deleteServiceEntry),
+  deleteService: bindRecordId('serviceEntries', (garage, id) => deleteServiceEntries(garage, [id])),
   deleteTire: bindRecordId('tires', deleteTire),
   deletePressure: bindRecordId('pressureReadings', deletePressureReading),
   deleteTemplate: bindRecordId('checklistTemplates', deleteTemplate),

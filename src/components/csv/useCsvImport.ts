@@ -1,14 +1,11 @@
 import { useState } from 'react';
 
-import {
-  addImportedEntries,
-  removeImportedEntries,
-  toServiceEntry,
-} from '@/domain/csv/importChanges';
+import { addImportedEntries, toServiceEntry } from '@/domain/csv/importChanges';
 import { createDefaultChoices, type ImportChoices } from '@/domain/csv/importChoices';
 import type { ImportPreview } from '@/domain/csv/importPreview';
 import { findRigByVehicleNames, listVehicleNames } from '@/domain/csv/rowSelection';
 import type { Rig } from '@/domain/rig/rig';
+import { deleteServiceEntries } from '@/domain/service/serviceChanges';
 import { listRigEntries } from '@/domain/service/serviceLog';
 import { SAVE_FAILED_MESSAGE, useCommitWithToast } from '@/hooks/useCommitWithToast';
 import { useConfirmation } from '@/hooks/useConfirmation';
@@ -124,7 +121,7 @@ export function useCsvImport(defaultRig: Rig, isRigRequested: boolean): CsvImpor
 
   async function undoImport(): Promise<void> {
     const isUndone = await commitWithToast(
-      (garage) => removeImportedEntries(garage, importedIds),
+      (garage) => deleteServiceEntries(garage, importedIds),
       'Import undone',
     );
     if (isUndone) setImportedIds([]);

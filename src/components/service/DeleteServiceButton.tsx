@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DeleteButton } from '@/components/common/DeleteButton';
-import { deleteServiceEntry } from '@/domain/service/serviceChanges';
+import { deleteServiceEntries } from '@/domain/service/serviceChanges';
 import type { ServiceEntry } from '@/domain/service/serviceEntry';
 import { listDependentTasks, listReceipts } from '@/domain/service/serviceRecords';
 import { describeServiceDeletion } from '@/domain/service/serviceText';
@@ -21,7 +21,7 @@ export function DeleteServiceButton({ entry }: DeleteServiceButtonProps): ReactN
       getDialogMessage={({ receiptPhotos }) =>
         describeServiceDeletion(entry, listReceipts(receiptPhotos, entry.id).length, dependentTasks)
       }
-      change={(garage) => deleteServiceEntry(garage, entry.id)}
+      change={(garage) => deleteServiceEntries(garage, [entry.id])}
       successMessage="Service deleted"
       onDeleted={() => closeOrReviewTasks(entry.rigId, dependentTasks)}
     />

@@ -7,7 +7,7 @@ import {
 } from '@test/builders';
 import { editService, logService } from '@test/serviceChanges';
 import { getRigMeters } from '@/domain/meter/rigMeters';
-import { deleteServiceEntry } from './serviceChanges';
+import { deleteServiceEntries } from './serviceChanges';
 
 const PHOTO = { fileUri: 'photos/first.jpg', width: 1500, height: 2000 };
 
@@ -111,8 +111,18 @@ it('replaces the receipts of the edited service only', () => {
 });
 
 it('deletes a service with its reading and receipts, and rolls back no baseline', () => {
-  expect(deleteServiceEntry(logged, 'service-1')).toEqual({
+  expect(deleteServiceEntries(logged, ['service-1'])).toEqual({
     ...garage,
     tasks: [{ ...logged.tasks[0], baselineServiceId: null }],
   });
+});
+
+it('deletes several services and reverts the meter replacement that one recorded', () => {
+  const withReplacement = logService(
+    logService(garage, { odometer: 45_100, taskIds: [] }),
+    { id: 'service-2', odometer: 10, taskIds: [] },
+    { decreaseCauses: { odometer: 'replacement' } },
+  );
+
+  expect(deleteServiceEntries(withReplacement, ['service-1', 'service-2'])).toEqual(garage);
 });

@@ -56,9 +56,11 @@ function replaceReceipts(
   return appendRecords(retainedPhotos, addedPhotos);
 }
 
-/** The baseline's values remain: the owner is asked to check them. */
-function detachBaseline(task: Task, serviceId: string): Task {
-  return task.baselineServiceId === serviceId ? { ...task, baselineServiceId: null } : task;
+/** The baselines' values remain: the owner is asked to check them. */
+function detachBaselines(tasks: Task[], predicate: (task: Task) => boolean): Task[] {
+  return mapRecords(tasks, (task) =>
+    predicate(task) ? { ...task, baselineServiceId: null } : task,
+  );
 }
 
 function writeServiceEntry(
@@ -71,8 +73,9 @@ function writeServiceEntry(
   const reading = getChangedReading(garage, entry);
   const isLinked = (task: Task): boolean => entry.taskIds.includes(task.id);
   // saveReading rewrites baselines, so it runs after the unlinking and before the linked tasks' reset.
-  const tasks = mapRecords(garage.tasks, (task) =>
-    isLinked(task) ? task : detachBaseline(task, entry.id),
+  const tasks = detachBaselines(
+    garage.tasks,
+    (task) => task.baselineServiceId === entry.id && !isLinked(task),
   );
   let result = { ...garage, tasks };
   if (reading) result = saveReading(result, reading, decreaseCauses);
@@ -106,14 +109,18 @@ export function updateServiceEntry(
   return writeServiceEntry(garage, input, original, createId);
 }
 
-/** Deletes the entry with its reading and receipts. No baseline is rolled back. */
-export function deleteServiceEntry(garage: Garage, serviceId: string): Garage {
-  const reading = findServiceReading(garage, serviceId);
-  const result = reading ? deleteReading(garage, reading.id) : garage;
+/** Deletes the entries with their readings and receipts. No baseline is rolled back. */
+export function deleteServiceEntries(garage: Garage, serviceIds: readonly string[]): Garage {
+  const deletedIds = new Set<string | null>(serviceIds);
+  const result = garage.meterReadings
+    .filter(({ serviceId }) => deletedIds.has(serviceId))
+    .reduce((current, { id }) => deleteReading(current, id), garage);
   return {
     ...result,
-    serviceEntries: removeRecords(result.serviceEntries, (entry) => entry.id === serviceId),
-    receiptPhotos: removeRecords(result.receiptPhotos, (photo) => photo.serviceId === serviceId),
-    tasks: mapRecords(result.tasks, (task) => detachBaseline(task, serviceId)),
+    serviceEntries: removeRecords(result.serviceEntries, ({ id }) => deletedIds.has(id)),
+    receiptPhotos: removeRecords(result.receiptPhotos, ({ serviceId }) =>
+      deletedIds.has(serviceId),
+    ),
+    tasks: detachBaselines(result.tasks, (task) => deletedIds.has(task.baselineServiceId)),
   };
 }
