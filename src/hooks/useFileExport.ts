@@ -7,7 +7,6 @@ import { useAdapters } from './useServices';
 
 interface FileExportOptions<WrittenFile> {
   mimeType: string;
-  savedMessage: string;
   failureMessage: string;
   /** Writes a temporary file. */
   writeFile: (jobContext: JobContext) => Promise<WrittenFile>;
@@ -15,7 +14,7 @@ interface FileExportOptions<WrittenFile> {
   onExported?: (file: WrittenFile) => void;
 }
 
-interface FileExport {
+export interface FileExport {
   job: Job;
   startShare: () => void;
   /** `null` on a platform without a directory picker. */
@@ -25,7 +24,6 @@ interface FileExport {
 /** Writes a file as a job, then opens the share sheet or the directory picker for it. */
 export function useFileExport<WrittenFile extends { location: FileLocation }>({
   mimeType,
-  savedMessage,
   failureMessage,
   writeFile,
   onExported,
@@ -49,7 +47,7 @@ export function useFileExport<WrittenFile extends { location: FileLocation }>({
   async function saveFile(location: FileLocation): Promise<boolean> {
     try {
       if (!(await fileExchange.saveToDirectory?.(location))) return false;
-      showSuccess(savedMessage);
+      showSuccess('File saved');
       return true;
     } finally {
       await files.deleteFile(location).catch(logError);

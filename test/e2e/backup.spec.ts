@@ -15,7 +15,7 @@ import {
 async function exportBackup(page: Page) {
   await getButton(page, 'Settings').click();
   await getButton(page, /^Back up,/).click();
-  const download = await downloadFile(page, 'Export backup');
+  const download = await downloadFile(page, 'Share backup file');
   const filePath = await download.path();
   return { filePath, backup: JSON.parse(await readFile(filePath, 'utf8')) };
 }

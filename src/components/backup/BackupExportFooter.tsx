@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
-import { JobFooter } from '@/components/common/JobFooter';
+import { ExportFooter } from '@/components/common/ExportFooter';
 import { BACKUP_MIME_TYPE } from '@/domain/backup/backup';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useServices } from '@/hooks/useServices';
@@ -17,9 +16,8 @@ interface BackupExportFooterProps {
 export function BackupExportFooter({ contents, shareLabel }: BackupExportFooterProps): ReactNode {
   const { adapters, backupStatusStore } = useServices();
   const [missingPhotoCount, setMissingPhotoCount] = useState(0);
-  const { job, startShare, startSave } = useFileExport({
+  const fileExport = useFileExport({
     mimeType: BACKUP_MIME_TYPE,
-    savedMessage: 'File saved',
     failureMessage: 'Couldn’t export the file. Check that there’s free storage and try again.',
     writeFile: (jobContext) => writeBackup(adapters, contents, jobContext),
     onExported: (backup) => {
@@ -29,22 +27,13 @@ export function BackupExportFooter({ contents, shareLabel }: BackupExportFooterP
   });
 
   return (
-    <JobFooter job={job}>
+    <ExportFooter fileExport={fileExport} shareLabel={shareLabel}>
       {missingPhotoCount > 0 && (
         <ErrorText
           align="center"
           message={`Exported without ${formatCount(missingPhotoCount, 'photo')} that this phone no longer has.`}
         />
       )}
-      <Button label={shareLabel} icon="export-variant" onPress={startShare} />
-      {startSave && (
-        <Button
-          label="Save to a folder"
-          icon="folder-outline"
-          variant="secondary"
-          onPress={startSave}
-        />
-      )}
-    </JobFooter>
+    </ExportFooter>
   );
 }

@@ -11,7 +11,7 @@ describe('Back up', () => {
   it('shares one dated JSON file with every record', async () => {
     const { device } = await renderBackup();
 
-    await pressButton('Export backup');
+    await pressButton('Share backup file');
 
     const [file] = device.fileExchange.sharedFiles;
     expect(file.name).toBe('Chockbook backup 2026-06-15.json');
@@ -42,7 +42,7 @@ describe('Back up', () => {
     const { device } = await renderBackup();
     device.faults.failMethod('writeFile');
 
-    await pressButton('Export backup');
+    await pressButton('Share backup file');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t export the file/);
     expect(device.fileExchange.sharedFiles).toEqual([]);
@@ -52,7 +52,7 @@ describe('Back up', () => {
     const { device } = await renderBackup();
     device.files.contents.delete('document/photos/photo-1.jpg');
 
-    await pressButton('Export backup');
+    await pressButton('Share backup file');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Exported without 1 photo/);
   });
@@ -127,7 +127,7 @@ describe('the Garage’s backup prompt', () => {
     await advanceClockTo('2026-07-15');
 
     await pressButton('Back up');
-    await pressButton('Export backup');
+    await pressButton('Share backup file');
     await pressButton('Back');
     await advanceClockTo('2027-01-01');
 

@@ -34,7 +34,7 @@ export function BackupScreen(): ReactNode {
           <RecordCountTable columns={[{ records: garage }]} />
         </Section>
       </ScreenScrollView>
-      <BackupExportFooter contents={{ scope: 'garage', garage }} shareLabel="Export backup" />
+      <BackupExportFooter contents={{ scope: 'garage', garage }} shareLabel="Share backup file" />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/common/Button';
-import { JobFooter } from '@/components/common/JobFooter';
+import { ExportFooter } from '@/components/common/ExportFooter';
 import type { Garage } from '@/domain/garage';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useAdapters } from '@/hooks/useServices';
@@ -11,9 +10,8 @@ type CsvExportFooterProps = Pick<Garage, 'rigs' | 'serviceEntries'>;
 
 export function CsvExportFooter(records: CsvExportFooterProps): ReactNode {
   const adapters = useAdapters();
-  const { job, startShare, startSave } = useFileExport({
+  const fileExport = useFileExport({
     mimeType: CSV_MIME_TYPE,
-    savedMessage: 'CSV file saved',
     failureMessage:
       'Couldn’t export the log. Check that your phone has free storage and try again.',
     writeFile: async (jobContext) => ({
@@ -21,10 +19,5 @@ export function CsvExportFooter(records: CsvExportFooterProps): ReactNode {
     }),
   });
 
-  return (
-    <JobFooter job={job}>
-      {startSave && <Button label="Save to a folder" variant="secondary" onPress={startSave} />}
-      <Button label="Share CSV file" icon="export-variant" onPress={startShare} />
-    </JobFooter>
-  );
+  return <ExportFooter fileExport={fileExport} shareLabel="Share CSV file" />;
 }
