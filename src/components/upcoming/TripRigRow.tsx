@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { RIG_TYPE_ICONS } from '@/constants/icons';
@@ -7,11 +7,12 @@ import type { TripRigItem } from '@/domain/trip/tripPlan';
 
 const TAB_PATHS: Record<TripRigItem['collection'], string> = { tasks: '', tires: '/tires' };
 
-interface TripRigRowProps {
-  item: TripRigItem;
-}
+type TripRigRowProps = Pick<TripRigItem, 'rig' | 'collection'>;
 
-export function TripRigRow({ item: { rig, collection } }: TripRigRowProps): ReactNode {
+export const TripRigRow = memo(function TripRigRow({
+  rig,
+  collection,
+}: TripRigRowProps): ReactNode {
   return (
     <ListRow
       icon={RIG_TYPE_ICONS[rig.type]}
@@ -21,4 +22,4 @@ export function TripRigRow({ item: { rig, collection } }: TripRigRowProps): Reac
       onPress={() => router.navigate(`/rigs/${rig.id}${TAB_PATHS[collection]}`)}
     />
   );
-}
+});

@@ -30,7 +30,7 @@ export function UpcomingRow({ item }: UpcomingRowProps): ReactNode {
     return <TaskRow taskStatus={item} subtitle={item.rig.name} statusText={statusText} />;
   }
   if (item.kind === 'tire') return <TripTireRow item={item} />;
-  if (item.kind === 'rig') return <TripRigRow item={item} />;
+  if (item.kind === 'rig') return <TripRigRow rig={item.rig} collection={item.collection} />;
   return (
     <TaskRow
       taskStatus={item.taskStatus}

@@ -63,6 +63,17 @@ it('opens a low tire from its warning', async () => {
   expect(app.getPathname()).toBe('/tires/tire-1');
 });
 
+it('re-renders no tire or rig row on a keystroke', async () => {
+  await renderTripPlan();
+  const tireProps = screen.getByText('Front left').props;
+  const rigProps = screen.getByText('No tires added yet').props;
+
+  await enterText('Distance', '3,201');
+
+  expect(screen.getByText('Front left').props).toBe(tireProps);
+  expect(screen.getByText('No tires added yet').props).toBe(rigProps);
+});
+
 it('omits a deselected rig', async () => {
   await renderTripPlan();
   expect(screen.getByText('Wipers')).toBeOnTheScreen();
