@@ -7,21 +7,19 @@ import { Hint } from '@/components/common/Hint';
 import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { LogServiceButton } from '@/components/service/LogServiceButton';
+import { createLogHref } from '@/components/service/serviceNavigation';
 import { listSystemBars } from '@/domain/cost/costBreakdown';
-import type { RigSystem } from '@/domain/rig/rigSystem';
 import { listRigEntries } from '@/domain/service/serviceLog';
 import { useGarage } from '@/hooks/useGarage';
+import { useAdapters } from '@/hooks/useServices';
 import { useTabRig } from '@/hooks/useTabRig';
 import { CostSummaryCard } from './CostSummaryCard';
 import { SystemCostRow } from './SystemCostRow';
 import { useCostSummary } from './useCostSummary';
 
-function openFilteredLog(rigId: string, system: RigSystem, year: number | null): void {
-  router.navigate({ pathname: `/rigs/${rigId}/log`, params: { system, year: year ?? '' } });
-}
-
 export function CostsTab(): ReactNode {
   const rigId = useTabRig().id;
+  const { createId } = useAdapters();
   const { serviceEntries } = useGarage('serviceEntries');
   const entries = useMemo(() => listRigEntries(serviceEntries, rigId), [serviceEntries, rigId]);
   const summary = useCostSummary(entries);
@@ -58,7 +56,11 @@ export function CostsTab(): ReactNode {
             <SystemCostRow
               key={bar.key}
               bar={bar}
-              onPress={() => openFilteredLog(rigId, bar.key, summary.year)}
+              onPress={() =>
+                router.navigate(
+                  createLogHref(rigId, createId, { system: bar.key, year: summary.year }),
+                )
+              }
             />
           ))}
         </Card>

@@ -7,13 +7,14 @@ import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { JobFooter } from '@/components/common/JobFooter';
 import { ScreenScrollView } from '@/components/common/Screen';
+import { createLogHref } from '@/components/service/serviceNavigation';
 import { formatEntryCount } from '@/domain/csv/importText';
-import { useFormatter } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import { EntrySummary } from './EntrySummary';
 import type { ImportStepProps } from './useCsvImport';
 
 export function ImportResultStep({ csvImport, draft }: ImportStepProps): ReactNode {
-  const formatter = useFormatter();
+  const { adapters, formatter } = useServices();
   const { rig, preview } = draft;
   const { vehicleNames, vehicleName } = preview.selection;
   const nextVehicleName =
@@ -25,7 +26,7 @@ export function ImportResultStep({ csvImport, draft }: ImportStepProps): ReactNo
   }, [title]);
 
   function openLog(): void {
-    router.dismissTo({ pathname: '/rigs/[rigId]/log', params: { rigId: rig.id } });
+    router.dismissTo(createLogHref(rig.id, adapters.createId));
   }
 
   return (

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { buildGarage, buildReceiptPhoto, buildServiceEntry, buildTask } from '@test/builders';
 import { renderApp } from '@test/renderApp';
-import {
-  enterText,
-  flushUpdates,
-  pressButton,
-  pressElement,
-  selectOption,
-} from '@test/userActions';
+import { enterText, pressButton, pressElement, selectOption } from '@test/userActions';
 
 const LOG_URL = '/rigs/rig-1/log';
 const OIL_ROW = 'Oil change, May 9 · 40,000 mi · 1 receipt, $84.10';
@@ -67,13 +60,22 @@ it('offers to clear filters that match nothing', async () => {
   expect(listRowTitles()).toHaveLength(2);
 });
 
-it('applies the filter of a link to the mounted tab, without an earlier search', async () => {
-  await renderLog();
-  await selectOption('Year', '2026');
-  await enterText('Search the log', 'oil');
+it('clears an earlier search when a Costs row opens the same filter again', async () => {
+  await renderLog('?system=engine&year=2026');
+  await enterText('Search the log', 'skylight');
   await pressElement('tab', 'Costs');
 
-  await flushUpdates(() => router.navigate(`${LOG_URL}?system=roof_seals&year=2025`));
+  await pressButton('Engine, $84.10');
+
+  expect(listRowTitles()).toEqual(['Oil change']);
+});
+
+it('keeps a selected filter across a change of tab', async () => {
+  await renderLog();
+  await selectOption('Year', '2025');
+
+  await pressElement('tab', 'Costs');
+  await pressElement('tab', 'Log');
 
   expect(listRowTitles()).toEqual(['Reseal skylight']);
 });

@@ -3,15 +3,20 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '@/components/common/Screen';
+import type { LogFilter } from '@/domain/service/serviceLog';
 import { useTabRig } from '@/hooks/useTabRig';
 import { LogList } from './LogList';
 import { LogServiceButton } from './LogServiceButton';
 import { openCsvScreen } from './serviceNavigation';
 import { useServiceLog } from './useServiceLog';
 
-export function LogTab(): ReactNode {
+interface LogTabProps {
+  initialFilter: LogFilter;
+}
+
+export function LogTab({ initialFilter }: LogTabProps): ReactNode {
   const rig = useTabRig();
-  const log = useServiceLog(rig.id);
+  const log = useServiceLog(rig.id, initialFilter);
 
   return (
     <>

@@ -9,6 +9,7 @@ const idListSchema = z
   .transform((text) => text.split(',').filter(Boolean));
 
 export const logParamsSchema = z.object({
+  linkId: z.string().catch(''),
   system: systemSchema,
   year: z.coerce.number().int().positive().nullable().catch(null),
 });

@@ -1,5 +1,7 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
+import type { IdGenerator } from '@/domain/garage';
+import type { LogFilter } from '@/domain/service/serviceLog';
 import type { Task } from '@/domain/task/task';
 import { closeScreen } from '@/hooks/navigation';
 
@@ -13,6 +15,17 @@ export function closeOrReviewTasks(rigId: string, tasks: readonly Task[]): void 
   if (tasks.length === 0) return closeScreen();
   const taskIds = tasks.map((task) => task.id).join(',');
   router.replace({ pathname: '/services/review-tasks', params: { rigId, taskIds } });
+}
+
+/**
+ * Returns a link to the Log tab. A new `linkId` remounts the tab, whose earlier search, filter or
+ * scroll offset would hide the entries that the link refers to.
+ */
+export function createLogHref(rigId: string, createId: IdGenerator, filter?: LogFilter): Href {
+  return {
+    pathname: '/rigs/[rigId]/log',
+    params: { rigId, linkId: createId(), system: filter?.system ?? '', year: filter?.year ?? '' },
+  };
 }
 
 export function openCsvScreen(operation: 'import' | 'export', rigId: string): void {

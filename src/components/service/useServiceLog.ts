@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { createYearSections, type ListSection } from '@/components/common/listSections';
@@ -12,7 +11,6 @@ import {
 } from '@/domain/service/serviceLog';
 import { createSearchIndex, searchEntries } from '@/domain/service/serviceSearch';
 import { useGarage } from '@/hooks/useGarage';
-import { logParamsSchema } from './routeParams';
 
 export interface ServiceLogState {
   /** The matching entries, by year. */
@@ -26,14 +24,10 @@ export interface ServiceLogState {
   showAllEntries: () => void;
 }
 
-export function useServiceLog(rigId: string): ServiceLogState {
+export function useServiceLog(rigId: string, initialFilter: LogFilter): ServiceLogState {
   const { serviceEntries, tasks } = useGarage('serviceEntries', 'tasks');
-  // The route's parameters hold the filter, so a link also applies it to a mounted tab.
-  const filter = logParamsSchema.parse(useLocalSearchParams());
-  const { system, year } = filter;
-  // A link to another filter drops the query, which would hide entries that the link refers to.
-  const [search, setSearch] = useState({ ...filter, query: '' });
-  const query = search.system === system && search.year === year ? search.query : '';
+  const [filter, setFilter] = useState(initialFilter);
+  const [query, setQuery] = useState('');
   const isSearching = query !== '';
 
   const entries = useMemo(
@@ -47,21 +41,13 @@ export function useServiceLog(rigId: string): ServiceLogState {
   );
   const sections = useMemo(() => {
     const matches = searchIndex ? searchEntries(searchIndex, query) : entries;
-    return createYearSections(groupEntriesByYear(filterEntries(matches, { system, year })));
-  }, [entries, searchIndex, query, system, year]);
+    return createYearSections(groupEntriesByYear(filterEntries(matches, filter)));
+  }, [entries, searchIndex, query, filter]);
 
-  function applyFilter(nextFilter: LogFilter, nextQuery: string): void {
-    setSearch({ ...nextFilter, query: nextQuery });
-    router.setParams({ system: nextFilter.system ?? '', year: nextFilter.year ?? '' });
+  function showAllEntries(): void {
+    setFilter({ system: null, year: null });
+    setQuery('');
   }
 
-  return {
-    sections,
-    years,
-    filter,
-    setFilter: (nextFilter) => applyFilter(nextFilter, query),
-    query,
-    setQuery: (nextQuery) => setSearch({ ...filter, query: nextQuery }),
-    showAllEntries: () => applyFilter({ system: null, year: null }, ''),
-  };
+  return { sections, years, filter, setFilter, query, setQuery, showAllEntries };
 }
