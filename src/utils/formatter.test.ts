@@ -10,6 +10,10 @@ it('groups thousands and omits a zero fraction', () => {
   expect(formatter.formatNumber(1_044_600)).toBe('1,044,600');
 });
 
+it('groups a count with the separator of the locale', () => {
+  expect(createFormatter(GERMAN_LOCALE).formatGroupedCount(5000, 'row')).toBe('5.000 rows');
+});
+
 it('formats an amount with the separators of the locale', () => {
   expect(createFormatter(GERMAN_LOCALE).formatAmount(125_050)).toBe('1.250,50');
 });

@@ -1,5 +1,6 @@
 import { type CalendarDate, getYear, toLocalDate } from './calendarDate';
 import type { NumberSeparators } from './parseNumber';
+import { selectNounForm } from './text';
 
 export interface Locale extends NumberSeparators {
   /** BCP 47 tag, such as "en-US". */
@@ -14,6 +15,8 @@ export interface Locale extends NumberSeparators {
 export interface Formatter {
   /** "44,600.5". Omits trailing zeros. `parseNumber` reads the result back. */
   formatNumber(value: number, maxFractionDigits?: number): string;
+  /** "1 service" or "5,000 services" */
+  formatGroupedCount(count: number, singular: string, plural?: string): string;
   /** "1,250.50": an amount without a currency, for an input field. */
   formatAmount(cents: number): string;
   /** "$1,250.50", or "CAD 1,250.50" if `currency` is not `homeCurrency`. */
@@ -67,6 +70,8 @@ export function createFormatter(locale: Locale): Formatter {
   return {
     formatNumber: (value, maxFractionDigits = 1) =>
       applySeparators(String(Number(value.toFixed(maxFractionDigits)))),
+    formatGroupedCount: (count, singular, plural) =>
+      `${applySeparators(String(count))} ${selectNounForm(count, singular, plural)}`,
     formatAmount: (cents) => applySeparators((cents / 100).toFixed(2)),
     formatMoney: (cents, currency, homeCurrency) =>
       getMoneyFormat(currency, currency === homeCurrency ? 'symbol' : 'code').format(cents / 100),

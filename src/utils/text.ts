@@ -1,8 +1,12 @@
 type OptionalText = string | null | undefined | false;
 
-/** Returns "1 task" or "14 tasks". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function selectNounForm(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
+/** Returns "1 task" or "14 tasks". `Formatter.formatGroupedCount` also groups thousands. */
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${count} ${selectNounForm(count, singular, plural)}`;
 }
 
 /** Returns "a, b and c". */

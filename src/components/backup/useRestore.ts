@@ -27,7 +27,7 @@ interface RestoreState {
 
 export function useRestore(): RestoreState {
   const services = useServices();
-  const { adapters, backupStatusStore, garageStore, reminders } = services;
+  const { adapters, backupStatusStore, formatter, garageStore, reminders } = services;
   const requestConfirmation = useConfirmation();
   const { showSuccess } = useFeedback();
   const job = useJob();
@@ -51,7 +51,7 @@ export function useRestore(): RestoreState {
     if (scope === 'rig' || garage.rigs.length === 0) return true;
     return requestConfirmation({
       title: 'Replace your records?',
-      message: describeRecordReplacement(garage),
+      message: describeRecordReplacement(garage, formatter),
       confirmLabel: 'Replace',
       isDestructive: true,
     });

@@ -6,18 +6,18 @@ import {
   describeSkippedRows,
   listImportNotices,
 } from '@/domain/csv/importText';
-import { useGarage } from '@/hooks/useGarage';
+import { useTextContext } from '@/hooks/useGarage';
 import { joinParts } from '@/utils/text';
 import type { ImportStepProps } from './useCsvImport';
 
 export function ImportNotices({ draft }: Pick<ImportStepProps, 'draft'>): ReactNode {
-  const { settings } = useGarage('settings');
+  const { formatter, settings } = useTextContext();
   const { file, rig, choices, preview } = draft;
   const columns = { headers: file.table.headers, columnRoles: choices.columnRoles };
-  const warning = describeOmittedRows(preview);
+  const warning = describeOmittedRows(preview, formatter);
   const information = joinParts(
     [
-      describeSkippedRows(preview.selection, choices.includesExpenses),
+      describeSkippedRows(preview.selection, choices.includesExpenses, formatter),
       ...listImportNotices(columns, preview, { rig, homeCurrency: settings.currency }),
     ],
     ' ',

@@ -9,7 +9,7 @@ import { JobFooter } from '@/components/common/JobFooter';
 import { ListRow } from '@/components/common/ListRow';
 import type { ListSection } from '@/components/common/listSections';
 import { Section } from '@/components/common/Section';
-import { describeMissingColumn, formatEntryCount } from '@/domain/csv/importText';
+import { describeMissingColumn } from '@/domain/csv/importText';
 import { useFormatter } from '@/hooks/useServices';
 import { ColumnRolesSection } from './ColumnRolesSection';
 import { DateOrderQuestion } from './DateOrderQuestion';
@@ -110,7 +110,11 @@ export function ImportPreviewStep({ csvImport, draft }: ImportStepProps): ReactN
       <JobFooter job={job}>
         <Hint align="center">{getFooterHint()}</Hint>
         <Button
-          label={canImport ? `Import ${formatEntryCount(newEntries.length, formatter)}` : 'Import'}
+          label={
+            canImport
+              ? `Import ${formatter.formatGroupedCount(newEntries.length, 'entry', 'entries')}`
+              : 'Import'
+          }
           isDisabled={!canImport}
           onPress={importEntries}
         />

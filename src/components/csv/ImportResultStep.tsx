@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { JobFooter } from '@/components/common/JobFooter';
 import { ScreenScrollView } from '@/components/common/Screen';
 import { createLogHref } from '@/components/service/serviceNavigation';
-import { formatEntryCount } from '@/domain/csv/importText';
 import { useServices } from '@/hooks/useServices';
 import { EntrySummary } from './EntrySummary';
 import type { ImportStepProps } from './useCsvImport';
@@ -19,7 +18,7 @@ export function ImportResultStep({ csvImport, draft }: ImportStepProps): ReactNo
   const { vehicleNames, vehicleName } = preview.selection;
   const nextVehicleName =
     vehicleNames[vehicleNames.indexOf(vehicleName) + 1] ?? vehicleNames[0] ?? '';
-  const title = `Imported ${formatEntryCount(preview.newEntries.length, formatter)}`;
+  const title = `Imported ${formatter.formatGroupedCount(preview.newEntries.length, 'entry', 'entries')}`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

@@ -8,12 +8,14 @@ import { Section } from '@/components/common/Section';
 import type { Rig } from '@/domain/rig/rig';
 import { deleteRig } from '@/domain/rig/rigChanges';
 import { describeRigDeletion } from '@/domain/rig/rigDeletionText';
+import { useFormatter } from '@/hooks/useServices';
 
 interface RigActionsProps {
   rig: Rig;
 }
 
 export function RigActions({ rig }: RigActionsProps): ReactNode {
+  const formatter = useFormatter();
   return (
     <>
       <Section title="Records">
@@ -37,7 +39,7 @@ export function RigActions({ rig }: RigActionsProps): ReactNode {
       <DeleteButton
         label="Delete rig"
         dialogTitle={`Delete ${rig.name}?`}
-        getDialogMessage={(garage) => describeRigDeletion(garage, rig.id)}
+        getDialogMessage={(garage) => describeRigDeletion(garage, rig.id, formatter)}
         change={(garage) => deleteRig(garage, rig.id)}
         successMessage="Rig deleted"
         onDeleted={() => router.dismissTo('/')}

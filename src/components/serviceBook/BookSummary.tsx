@@ -5,8 +5,8 @@ import { Hint } from '@/components/common/Hint';
 import { ListRow } from '@/components/common/ListRow';
 import type { Rig } from '@/domain/rig/rig';
 import { getPaperSize, PAPER_SIZE_LABELS } from '@/domain/serviceBook/paperSize';
-import { useAdapters } from '@/hooks/useServices';
-import { formatCount, joinParts } from '@/utils/text';
+import { useServices } from '@/hooks/useServices';
+import { joinParts } from '@/utils/text';
 
 interface BookSummaryProps {
   rig: Rig;
@@ -14,10 +14,10 @@ interface BookSummaryProps {
 }
 
 export function BookSummary({ rig, entryCount }: BookSummaryProps): ReactNode {
-  const { locale } = useAdapters();
+  const { adapters, formatter } = useServices();
   const subtitle = joinParts([
-    formatCount(entryCount, 'service entry', 'service entries'),
-    `${PAPER_SIZE_LABELS[getPaperSize(locale)]} PDF`,
+    formatter.formatGroupedCount(entryCount, 'service entry', 'service entries'),
+    `${PAPER_SIZE_LABELS[getPaperSize(adapters.locale)]} PDF`,
   ]);
   return (
     <Card>

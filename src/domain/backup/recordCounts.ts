@@ -1,6 +1,7 @@
 import type { GarageRecords } from '@/domain/garage';
 import { getPhotoPaths } from '@/domain/photo/photoPaths';
-import { formatCount, formatList } from '@/utils/text';
+import type { Formatter } from '@/utils/formatter';
+import { formatList } from '@/utils/text';
 
 interface RecordCategory {
   label: string;
@@ -21,12 +22,12 @@ export const RECORD_CATEGORIES: RecordCategory[] = [
 ];
 
 /** Returns the message of the confirmation before a restore replaces `records`. */
-export function describeRecordReplacement(records: GarageRecords): string {
+export function describeRecordReplacement(records: GarageRecords, formatter: Formatter): string {
   const counts = formatList([
-    formatCount(records.rigs.length, 'rig'),
-    formatCount(records.tasks.length, 'task'),
-    formatCount(records.serviceEntries.length, 'service'),
-    formatCount(getPhotoPaths(records).size, 'photo'),
+    formatter.formatGroupedCount(records.rigs.length, 'rig'),
+    formatter.formatGroupedCount(records.tasks.length, 'task'),
+    formatter.formatGroupedCount(records.serviceEntries.length, 'service'),
+    formatter.formatGroupedCount(getPhotoPaths(records).size, 'photo'),
   ]);
   return `The backup replaces all your records and settings, including ${counts}. This can’t be undone.`;
 }

@@ -1,6 +1,6 @@
 import { DISTANCE_UNIT_LABELS } from '@/domain/units';
 import type { Formatter } from '@/utils/formatter';
-import { formatCount, formatList } from '@/utils/text';
+import { formatList } from '@/utils/text';
 import { quoteCell } from './cells/cellExcerpt';
 import { type ColumnRole, listColumnIndexes } from './columnRole';
 import { getColumnName, type TableBlock } from './csvTable';
@@ -8,11 +8,6 @@ import type { ImportPreview, ImportTarget } from './importPreview';
 import type { RowSelection } from './rowSelection';
 
 type Columns = Pick<TableBlock, 'headers' | 'columnRoles'>;
-
-/** Returns "1 entry" or "1,200 entries". */
-export function formatEntryCount(count: number, formatter: Formatter): string {
-  return `${formatter.formatNumber(count)} ${count === 1 ? 'entry' : 'entries'}`;
-}
 
 /** Returns why no row can be read under `columnRoles`, or `null` if rows can be. */
 export function describeMissingColumn(columnRoles: readonly ColumnRole[]): string | null {
@@ -61,24 +56,33 @@ export function listImportNotices(
 export function describeSkippedRows(
   { rowCounts, otherVehicleRowCount }: RowSelection,
   includesExpenses: boolean,
+  formatter: Formatter,
 ): string | null {
   const parts = [
-    rowCounts.fuel > 0 && formatCount(rowCounts.fuel, 'fuel row'),
-    !includesExpenses && rowCounts.expense > 0 && formatCount(rowCounts.expense, 'expense'),
-    rowCounts.other > 0 && formatCount(rowCounts.other, 'purchase or other record'),
-    otherVehicleRowCount > 0 && `${formatCount(otherVehicleRowCount, 'row')} of other vehicles`,
+    rowCounts.fuel > 0 && formatter.formatGroupedCount(rowCounts.fuel, 'fuel row'),
+    !includesExpenses &&
+      rowCounts.expense > 0 &&
+      formatter.formatGroupedCount(rowCounts.expense, 'expense'),
+    rowCounts.other > 0 &&
+      formatter.formatGroupedCount(rowCounts.other, 'purchase or other record'),
+    otherVehicleRowCount > 0 &&
+      `${formatter.formatGroupedCount(otherVehicleRowCount, 'row')} of other vehicles`,
   ].filter((part) => part !== false);
   return parts.length > 0 ? `Skipping ${formatList(parts)}.` : null;
 }
 
 /** Summarizes the unreadable rows and the duplicates. Returns `null` if there are none. */
-export function describeOmittedRows({ errors, duplicates }: ImportPreview): string | null {
+export function describeOmittedRows(
+  { errors, duplicates }: ImportPreview,
+  formatter: Formatter,
+): string | null {
   const conflictCount = duplicates.filter((duplicate) => duplicate.hasDifferentCost).length;
-  const conflictText = conflictCount > 0 ? ` (${conflictCount} with a different cost)` : '';
+  const conflictText =
+    conflictCount > 0 ? ` (${formatter.formatNumber(conflictCount)} with a different cost)` : '';
   const parts = [
-    errors.length > 0 && `${formatCount(errors.length, 'row')} that can’t be read`,
+    errors.length > 0 && `${formatter.formatGroupedCount(errors.length, 'row')} that can’t be read`,
     duplicates.length > 0 &&
-      `${formatCount(duplicates.length, 'row')} already in the log${conflictText}`,
+      `${formatter.formatGroupedCount(duplicates.length, 'row')} already in the log${conflictText}`,
   ].filter((part) => part !== false);
   return parts.length > 0 ? `Leaving out ${formatList(parts)}. See the list below.` : null;
 }

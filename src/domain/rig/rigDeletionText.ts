@@ -1,11 +1,12 @@
 import type { Garage } from '@/domain/garage';
 import { getPhotoPaths } from '@/domain/photo/photoPaths';
-import { formatCount, formatList, joinParts } from '@/utils/text';
+import type { Formatter } from '@/utils/formatter';
+import { formatList, joinParts } from '@/utils/text';
 import { selectRigRecords } from './rigRecords';
 import { describeTrailerUnlink } from './towingText';
 
 /** Returns the message of the dialog that asks before deleting the rig with `rigId`. */
-export function describeRigDeletion(garage: Garage, rigId: string): string {
+export function describeRigDeletion(garage: Garage, rigId: string, formatter: Formatter): string {
   const records = selectRigRecords(garage, rigId);
   const countsByNoun = {
     task: records.tasks.length,
@@ -19,7 +20,7 @@ export function describeRigDeletion(garage: Garage, rigId: string): string {
   const countsText = formatList(
     Object.entries(countsByNoun)
       .filter(([, count]) => count > 0)
-      .map(([noun, count]) => formatCount(count, noun)),
+      .map(([noun, count]) => formatter.formatGroupedCount(count, noun)),
   );
 
   return joinParts(
