@@ -122,6 +122,19 @@ describe('Edit rig', () => {
     expect(app.device.dialogs.openDialog?.title).toBe('Discard changes?');
   });
 
+  it('deletes the file of a replaced photo', async () => {
+    const app = await renderEditRig({ rigs: [buildRig({ photoUri: 'photos/old.jpg' })] });
+    expect(await app.listPhotoFiles()).toEqual(['old.jpg']);
+
+    await pressButton('Remove Photo');
+    await pressButton('Take photo');
+    await pressButton('Save');
+
+    const filePaths = (await app.listPhotoFiles()).map((fileName) => `photos/${fileName}`);
+    expect(filePaths).toEqual([app.getGarage().rigs[0].photoUri]);
+    expect(filePaths).not.toContain('photos/old.jpg');
+  });
+
   it('deletes a rig with unsaved edits after one confirmation', async () => {
     const app = await renderEditRig();
     await enterText('Name', 'Old Blue');
