@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // A zone behind UTC with daylight saving time exposes calendar dates that pass through UTC.
@@ -28,6 +30,8 @@ function createNativeProject(platform, testMatch) {
 module.exports = {
   // The first test of a file transpiles every route when the Jest cache is cold.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       displayName: 'unit',
