@@ -33,6 +33,8 @@ test('a garage with photos exports and restores into an empty one', async ({ pag
   await getButton(page, 'Restore this backup').click();
   await expect(getButton(page, /^Big Blue,/)).toBeVisible();
 
+  // The browser's history is updated after the screen, so an earlier reload would open /restore.
+  await expect(page).toHaveURL('/');
   await page.reload();
   const restored = await exportBackup(page);
   expect(restored.backup).toEqual({ ...original.backup, exportedAt: expect.any(String) });

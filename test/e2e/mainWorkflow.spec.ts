@@ -32,6 +32,7 @@ test('a task goes from a new rig through its reminder to a stored service', asyn
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Service logged')).toBeVisible();
 
+  await expect(page).toHaveURL(/\/rigs\//);
   await page.reload();
   await expect(getButton(page, /^Oil and filter, Due in 5,000 mi · at 49,600 mi/)).toBeVisible();
 });
