@@ -15,12 +15,16 @@ void loadAsync(
   require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 );
 
+// react-native-web ignores thumbColor while a switch is on.
+const SWITCH_THUMB_CSS = 'div:has(+ [role=switch]:checked) { background: #fff !important }';
+
 const devicePromise = createBrowserDevice();
 
 function Preview(): ReactNode {
   const device = use(devicePromise);
   return (
     <>
+      <style>{SWITCH_THUMB_CSS}</style>
       <AppRoot adapters={device} />
       <DevPanel device={device} />
     </>

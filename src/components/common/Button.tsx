@@ -49,7 +49,7 @@ export function Button({
       onPress={() => onPress()}
       style={styles.button(appearance, isSmall)}
     >
-      {icon && <Icon name={icon} color={appearance.text} size={isSmall ? 18 : 22} />}
+      {icon && <Icon name={icon} color={appearance.text} size={isSmall ? 18 : 20} />}
       <AppText
         variant={isSmall ? 'detailStrong' : 'bodyStrong'}
         color={appearance.text}
@@ -69,7 +69,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
+    paddingHorizontal: isSmall ? theme.spacing.lg : theme.spacing.md,
     paddingVertical: theme.spacing.xs,
     borderRadius: theme.radii.pill,
     borderWidth: hasBorder ? 1 : 0,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { joinParts } from '@/utils/text';
 import { AppText } from './AppText';
 import { Hint } from './Hint';
@@ -15,6 +16,7 @@ interface FigureProps {
 
 /** A large number under its label, such as a meter or a total. */
 export function Figure({ label, value, unit, note }: FigureProps): ReactNode {
+  const isCompact = useCompactLayout();
   return (
     <View
       accessible
@@ -23,7 +25,7 @@ export function Figure({ label, value, unit, note }: FigureProps): ReactNode {
       style={styles.figure}
     >
       <Hint>{label}</Hint>
-      <AppText variant="figure">
+      <AppText variant={isCompact ? 'title' : 'figure'}>
         {value}
         {unit ? <Hint> {unit}</Hint> : null}
       </AppText>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useNarrowLayout } from '@/hooks/useNarrowLayout';
 import { joinParts } from '@/utils/text';
 import { AppText } from './AppText';
 import { Hint } from './Hint';
@@ -38,11 +39,12 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { title, icon, status, subtitle, value, trailing, children, action, hasChevron, onPress } =
     props;
   const isCompact = useCompactLayout();
+  const isNarrow = useNarrowLayout();
   const label = props.accessibilityLabel ?? joinParts([title, status?.text, subtitle, value], ', ');
 
   const content = (
     <>
-      {icon && !isCompact && <IconTile icon={icon} />}
+      {icon && !isNarrow && <IconTile icon={icon} />}
       <View style={styles.body(isCompact)}>
         <View style={styles.lines(isCompact)}>
           <AppText variant="bodyStrong" numberOfLines={MAX_TITLE_LINE_COUNT}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { closeScreen } from '@/hooks/navigation';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -14,7 +15,7 @@ const EXIT_BUTTONS = {
 interface ScreenHeaderProps {
   title: string;
   exitButton?: keyof typeof EXIT_BUTTONS;
-  /** Content before the title, such as a photo. */
+  /** Content before the title, such as a photo. Omitted with large text. */
   leading?: ReactNode;
   /** Icon buttons at the trailing edge. */
   children?: ReactNode;
@@ -26,11 +27,17 @@ export function ScreenHeader({
   leading,
   children,
 }: ScreenHeaderProps): ReactNode {
+  const isCompact = useCompactLayout();
   return (
     <View style={styles.header}>
       <IconButton {...EXIT_BUTTONS[exitButton]} onPress={closeScreen} />
-      {leading}
-      <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+      {leading && !isCompact ? <View style={styles.leading}>{leading}</View> : null}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'bodyStrong' : 'title'}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}
@@ -45,5 +52,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.sm,
     paddingTop: theme.spacing.sm,
   },
-  title: { flex: 1, paddingHorizontal: theme.spacing.xs },
+  leading: { paddingRight: theme.spacing.xs },
+  title: { flex: 1, minWidth: 0, paddingHorizontal: theme.spacing.xs },
 }));

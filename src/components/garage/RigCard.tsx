@@ -15,8 +15,8 @@ import { RIG_TYPE_ICONS } from '@/constants/icons';
 import { describeRigMeters } from '@/domain/meter/meterText';
 import { getRigMeters } from '@/domain/meter/rigMeters';
 import { type Rig, RIG_TYPE_LABELS } from '@/domain/rig/rig';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useGarage, useTextContext } from '@/hooks/useGarage';
+import { useNarrowLayout } from '@/hooks/useNarrowLayout';
 import { joinParts } from '@/utils/text';
 
 interface RigCardProps {
@@ -27,7 +27,7 @@ interface RigCardProps {
 export function RigCard({ rig, pills }: RigCardProps): ReactNode {
   const { meterReadings } = useGarage('meterReadings');
   const textContext = useTextContext();
-  const isCompact = useCompactLayout();
+  const isNarrow = useNarrowLayout();
 
   const meters = getRigMeters(meterReadings, rig);
   const subtitle = joinParts([
@@ -48,7 +48,7 @@ export function RigCard({ rig, pills }: RigCardProps): ReactNode {
           onPress={() => router.navigate(`/rigs/${rig.id}`)}
           style={styles.summary}
         >
-          {!isCompact && thumbnail}
+          {!isNarrow && thumbnail}
           <View style={styles.details}>
             <View>
               <AppText variant="title" numberOfLines={3}>

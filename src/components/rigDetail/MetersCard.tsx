@@ -18,6 +18,7 @@ import { getMeterKinds, getRigMeters } from '@/domain/meter/rigMeters';
 import type { Rig } from '@/domain/rig/rig';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useGarage, useTextContext } from '@/hooks/useGarage';
+import { useNarrowLayout } from '@/hooks/useNarrowLayout';
 
 interface MetersCardProps {
   rig: Rig;
@@ -27,8 +28,12 @@ export function MetersCard({ rig }: MetersCardProps): ReactNode {
   const { meterReadings } = useGarage('meterReadings');
   const textContext = useTextContext();
   const isCompact = useCompactLayout();
+  const isNarrow = useNarrowLayout();
   const meters = getRigMeters(meterReadings, rig);
   const openMeterSheet = (): void => router.navigate(`/meters/${rig.id}`);
+  const iconButton = (
+    <IconButton icon="speedometer" label="Update meters" onPress={openMeterSheet} />
+  );
 
   const figures = getMeterKinds(rig).map((meterKind) => {
     const label = getMeterLabel(rig, meterKind);
@@ -53,12 +58,16 @@ export function MetersCard({ rig }: MetersCardProps): ReactNode {
         {isCompact ? (
           <View style={styles.compactRow}>
             <AppText variant="detailStrong">{describeRigMeters(rig, meters, textContext)}</AppText>
-            <IconButton icon="speedometer" label="Update meters" onPress={openMeterSheet} />
+            {iconButton}
           </View>
         ) : (
           <View style={styles.row}>
             <View style={styles.figures}>{figures}</View>
-            <Button label="Update meters" variant="outline" isSmall onPress={openMeterSheet} />
+            {isNarrow ? (
+              iconButton
+            ) : (
+              <Button label="Update meters" variant="outline" isSmall onPress={openMeterSheet} />
+            )}
           </View>
         )}
       </Card>

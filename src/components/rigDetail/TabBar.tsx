@@ -1,6 +1,6 @@
 import type { TabTriggerSlotProps } from 'expo-router/ui';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/common/AppText';
@@ -10,19 +10,11 @@ interface TabBarProps {
   children: ReactNode;
 }
 
-/** Scrolls horizontally when large text makes the tabs wider than the screen. */
+/** Wraps onto a second line when large text makes the tabs wider than the screen. */
 export function TabBar({ children }: TabBarProps): ReactNode {
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.scrollContent}
-      >
-        <View role="tablist" style={styles.tabs}>
-          {children}
-        </View>
-      </ScrollView>
+    <View role="tablist" style={styles.bar}>
+      {children}
     </View>
   );
 }
@@ -42,14 +34,18 @@ export function TabButton({ label, isFocused = false, onPress }: TabButtonProps)
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: { borderBottomWidth: 1, borderBottomColor: theme.colors.border },
-  scrollContent: { flexGrow: 1 },
-  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: theme.spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: theme.spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.colors.border,
+  },
   tab: (isFocused: boolean) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.xs,
     borderBottomWidth: 2,
     borderBottomColor: isFocused ? theme.colors.accent : 'transparent',
   }),

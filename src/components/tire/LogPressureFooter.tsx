@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Columns } from '@/components/common/Columns';
 import { ScreenFooter } from '@/components/common/Screen';
-import { useNarrowLayout } from './useNarrowLayout';
+import { useNarrowLayout } from '@/hooks/useNarrowLayout';
 
 interface LogPressureFooterProps {
   rigId: string;

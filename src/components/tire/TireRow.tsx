@@ -14,7 +14,6 @@ import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useTextContext } from '@/hooks/useGarage';
 import { joinParts } from '@/utils/text';
 import { PRESSURE_COLORS } from './pressureColors';
-import { useNarrowLayout } from './useNarrowLayout';
 
 interface TireRowProps {
   status: TireStatus;
@@ -25,7 +24,6 @@ interface TireRowProps {
 export function TireRow({ status, lastCheck }: TireRowProps): ReactNode {
   const { tire, ageYears, pressureLevel } = status;
   const textContext = useTextContext();
-  const isNarrow = useNarrowLayout();
   const isCompact = useCompactLayout();
   const align = isCompact ? 'auto' : 'right';
   const subtitle = joinParts([formatDotDate(tire), formatTireAge(ageYears, textContext)]);
@@ -35,7 +33,7 @@ export function TireRow({ status, lastCheck }: TireRowProps): ReactNode {
 
   return (
     <ListRow
-      icon={isNarrow ? undefined : 'tire'}
+      icon="tire"
       title={tire.position}
       subtitle={subtitle}
       accessibilityLabel={joinParts(
