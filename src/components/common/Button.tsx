@@ -17,7 +17,7 @@ const APPEARANCES = {
   primary: { text: 'onAccent', background: 'accent' },
   secondary: { text: 'primaryText', background: 'controlBackground' },
   outline: { text: 'accent', background: 'cardBackground', hasBorder: true },
-  danger: { text: 'danger', hasBorder: true },
+  danger: { text: 'danger', background: 'cardBackground', hasBorder: true },
   link: { text: 'accent' },
 } satisfies Record<string, ButtonAppearance>;
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -19,9 +20,13 @@ export function PickerBox({ label, valueText, icon, error, onPress }: PickerBoxP
   return (
     <Touchable aria-label={`${label}, ${valueText}`} accessibilityHint={error} onPress={onPress}>
       <InputBox hasError={Boolean(error)}>
-        <AppText>{valueText}</AppText>
+        <AppText style={styles.value}>{valueText}</AppText>
         <Icon name={icon} size={20} />
       </InputBox>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  value: { paddingVertical: theme.spacing.sm },
+}));

@@ -81,6 +81,8 @@ const styles = StyleSheet.create((theme) => ({
   thumbnail: {
     overflow: 'hidden',
     borderRadius: theme.radii.control,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
     backgroundColor: theme.colors.controlBackground,
   },
 }));
